@@ -1,0 +1,41 @@
+const APP_ESM_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  'expo',
+  '@expo',
+  '@sentry',
+  '@reduxjs',
+  'react-redux',
+  'immer',
+  'standard-navigation',
+];
+const SERVER_ESM_PACKAGES = ['d3-', 'internmap', 'tinyqueue'];
+
+function createAppProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src'],
+    testMatch: ['**/*.test.{ts,tsx}'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/nativeSetup.js'],
+    transformIgnorePatterns: [`/node_modules/(?!${APP_ESM_PACKAGES.join('|')})`],
+    moduleNameMapper: {
+      '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
+    },
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'node',
+      testMatch: ['<rootDir>/{domain,server,dev,scripts,test}/**/*.test.ts'],
+      transform: { '\\.[jt]s$': '@swc/jest' },
+      transformIgnorePatterns: [`/node_modules/(?!${SERVER_ESM_PACKAGES.join('|')})`],
+    },
+    createAppProject('ios'),
+    createAppProject('android'),
+  ],
+};
