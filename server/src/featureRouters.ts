@@ -1,0 +1,3 @@
+import type { RouterFactory } from './context';
+
+export const FEATURE_ROUTERS: RouterFactory[] = [];

@@ -1,0 +1,19 @@
+import type { Location } from '@fairlead/domain/locations/location';
+import { sql } from 'drizzle-orm';
+import type { Queryable } from '../db/database';
+import { getCountryName } from './countryNames';
+import { locations } from './tables';
+
+/** The known locations among `codes`, by code. */
+export async function findLocations(
+  db: Queryable,
+  codes: Iterable<string>,
+): Promise<Map<string, Location>> {
+  const rows = await db
+    .select()
+    .from(locations)
+    .where(sql`${locations.code} = any(${sql.param([...codes])})`);
+  return new Map(
+    rows.map((row) => [row.code, { ...row, countryName: getCountryName(row.country) }]),
+  );
+}
