@@ -1,0 +1,3 @@
+declare module 'react-native-web-refresh-control' {
+  export { RefreshControl } from 'react-native';
+}
