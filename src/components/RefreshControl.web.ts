@@ -1,0 +1,2 @@
+// React Native Web's own RefreshControl does nothing.
+export { RefreshControl } from 'react-native-web-refresh-control';

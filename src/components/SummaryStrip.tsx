@@ -1,0 +1,56 @@
+import { Fragment, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { RADIUS, SPACING } from '../theme/tokens';
+import { createStylesHook, type ForegroundColor } from '../theme/useTheme';
+import { Card } from './Card';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface SummaryItem {
+  label: string;
+  count: number;
+  color?: ForegroundColor;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+/** Counts that also filter the list below them. */
+export function SummaryStrip({ items }: { items: SummaryItem[] }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Card style={styles.strip}>
+      {items.map(({ label, count, color, isSelected, onPress }, index) => (
+        <Fragment key={label}>
+          {index > 0 && <View style={styles.separator} />}
+          <Touchable
+            role="checkbox"
+            aria-label={`${count} ${label}`}
+            aria-checked={isSelected}
+            onPress={onPress}
+            style={[styles.item, isSelected && styles.selectedItem]}
+          >
+            <Text variant="display" color={color}>
+              {count}
+            </Text>
+            <Text variant="caption" color={isSelected ? 'accent' : 'muted'} style={styles.label}>
+              {label}
+            </Text>
+          </Touchable>
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+const useStyles = createStylesHook((theme) => ({
+  strip: { flexDirection: 'row', gap: 2, padding: SPACING.xs },
+  item: {
+    flex: 1,
+    alignItems: 'center',
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.control,
+  },
+  selectedItem: { backgroundColor: theme.tones.accent.tint },
+  separator: { width: 1, marginVertical: SPACING.sm, backgroundColor: theme.border },
+  label: { maxWidth: '100%', textAlign: 'center' },
+}));
