@@ -1,0 +1,18 @@
+require('react-native-gesture-handler/jestSetup');
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+// React Native warns about this deprecated module each time the drawer library is imported.
+Object.defineProperty(require('react-native'), 'InteractionManager', {
+  value: require('react-native/Libraries/Interaction/InteractionManager').default,
+});
+
+require('react-native-reanimated').setUpTests();
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 15_000 });

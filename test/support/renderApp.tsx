@@ -1,0 +1,15 @@
+import { render, screen, userEvent } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { App } from '../../src/screens/App';
+import { createStore } from '../../src/store/createStore';
+import { STORE_MODULES } from '../../src/storeModules';
+import { createFakeServices } from './fakeServices';
+
+/** Starts the whole app as a link to `path` would. Pass the same services again for a restart. */
+export async function renderApp(path: string, services = createFakeServices()) {
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`fairlead:/${path}`);
+  const store = await createStore(STORE_MODULES, services);
+  render(<App store={store} services={services} />);
+  await screen.findAllByRole('heading');
+  return { store, services, user: userEvent.setup() };
+}
