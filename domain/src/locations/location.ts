@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 export const locationKindSchema = z.enum(['PORT', 'INLAND']);
+export type LocationKind = z.infer<typeof locationKindSchema>;
 
 export const locationSchema = z.object({
   code: z.string(),
