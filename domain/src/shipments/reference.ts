@@ -1,5 +1,10 @@
 import type { ReferenceType } from './shipment';
 
+export interface ShipmentReference {
+  reference: string;
+  refType: ReferenceType;
+}
+
 const CONTAINER_NUMBER_PATTERN = /^[A-Z]{4}\d{7}$/;
 const BOOKING_NUMBER_PATTERN = /^\d{8,10}$/;
 const DOCUMENT_NUMBER_PATTERN = /^[A-Z0-9]{6,20}$/;
