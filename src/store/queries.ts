@@ -42,7 +42,7 @@ function applyResult<Data>(
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const entry = selectQueryEntry(getState(), key);
-    const wasDeleted = entry.latestRequest < answeredRequest;
+    const wasDeleted = entry.firstRequest === undefined || entry.firstRequest > answeredRequest;
     const wasSuperseded = entry.answeredRequest > answeredRequest;
     if (wasDeleted || wasSuperseded) return;
     if (!result.ok) {
@@ -62,9 +62,12 @@ function applyResult<Data>(
 
 /** Shows the stored copy at once, then refreshes it. */
 export function runQuery<Data>(query: Query<Data>): AppThunk<Promise<ApiResult<Data>>> {
-  return async (dispatch, _getState, { api }) => {
+  return async (dispatch, getState, { api }) => {
     const requestNumber = ++requestCount;
-    dispatch(updateEntry({ key: query.key, changes: { latestRequest: requestNumber } }));
+    const { firstRequest = requestNumber } = selectQueryEntry(getState(), query.key);
+    dispatch(
+      updateEntry({ key: query.key, changes: { firstRequest, latestRequest: requestNumber } }),
+    );
     const pendingResult = query.send(api);
     if (query.storedFormat) await dispatch(loadStoredCopy(query.key, query.storedFormat));
     const result = await pendingResult;

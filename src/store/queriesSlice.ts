@@ -8,6 +8,7 @@ export interface QueryEntry<Data = unknown> {
   fetchedAt?: string;
   error?: ApiError;
   /** Requests are numbered in the order in which they start. */
+  firstRequest?: number;
   latestRequest: number;
   answeredRequest: number;
 }
