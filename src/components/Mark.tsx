@@ -4,20 +4,11 @@ import { BRAND_COLORS } from '../theme/colors';
 import { MARK } from '../theme/mark';
 
 export function Mark({ size }: { size: number }): ReactElement {
-  const { canvasSize, cornerRadius, strokeWidth, paths } = MARK;
+  const { canvasSize, cornerRadius, paths } = MARK;
   return (
     <Svg aria-hidden width={size} height={size} viewBox={`0 0 ${canvasSize} ${canvasSize}`}>
       <Rect width={canvasSize} height={canvasSize} rx={cornerRadius} fill={BRAND_COLORS.accent} />
-      {paths.map((path) => (
-        <Path
-          key={path}
-          d={path}
-          fill="none"
-          stroke={BRAND_COLORS.onAccent}
-          strokeWidth={strokeWidth}
-          strokeLinecap="round"
-        />
-      ))}
+      <Path d={paths.join('')} fill={BRAND_COLORS.onAccent} />
     </Svg>
   );
 }

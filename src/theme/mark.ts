@@ -1,14 +1,14 @@
 /**
- * The Fairlead mark, as strokes on a square canvas: the oval deck fitting of that name, and a
- * mooring line that runs through it like a wave. The header and the app icons are drawn from this.
+ * The Fairlead mark on a square canvas: containers stacked into an F, on a hull. The header, the
+ * app icons and the splash screen are all drawn from these paths.
  */
 export const MARK = {
   canvasSize: 64,
   cornerRadius: 16,
-  strokeWidth: 5,
   paths: [
-    'M21.5 19.5C23.5 14.8 27.4 12 32 12c7.2 0 12.5 6.6 12.5 16v1',
-    'M42.5 44.5C40.5 49.2 36.6 52 32 52c-7.2 0-12.5-6.6-12.5-16v-1',
-    'M8 32c6-7 15-7 24 0s18 7 24 0',
+    'M19 12h8v8h-8zM29 12h18v8H29z',
+    'M19 22h21v8H19z',
+    'M19 32h8v8h-8z',
+    'M10 42h30l3-3h13l-7.2 12.1A4 4 0 0 1 45.4 53H17a4 4 0 0 1-3.7-2.5z',
   ],
 };
