@@ -1,11 +1,11 @@
 import compression from 'compression';
 import express, { Router, type Express } from 'express';
-import helmet from 'helmet';
 import type { RouterFactory, ServerContext } from './context';
 import { createDatabaseUnavailableProblem, createErrorHandler, HttpProblem } from './http/problem';
 import { createPwaRouter } from './http/pwaRouter';
 import { createRateLimiter, limitUrlLength, MAX_JSON_BODY_BYTES } from './http/requestLimits';
 import { createRequestLogger } from './http/requestLogger';
+import { createSecurityHeaders } from './http/securityHeaders';
 import { createFeedRouter } from './imports/feedRouter';
 
 async function createApiRouter(context: ServerContext, routers: RouterFactory[]): Promise<Router> {
@@ -36,7 +36,11 @@ export async function createApp(
   const app = express();
   app.set('trust proxy', settings.TRUSTED_PROXY_COUNT);
   app.set('etag', false);
-  app.use(createRequestLogger(logger), helmet(), compression());
+  app.use(
+    createRequestLogger(logger),
+    createSecurityHeaders(settings.PWA_DIRECTORY),
+    compression(),
+  );
   app.use('/api', await createApiRouter(context, routers));
   app.use(createPwaRouter(settings.PWA_DIRECTORY));
   app.use(createErrorHandler(logger));

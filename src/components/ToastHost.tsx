@@ -3,6 +3,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { MAX_CONTENT_WIDTH, SPACING } from '../theme/tokens';
 import { createStylesHook } from '../theme/useTheme';
+import type { ToastAction } from '../utils/toast';
+import { Button } from './Button';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -10,7 +12,15 @@ import { Text } from './Text';
 /** Below the header, so that its buttons stay in reach. */
 const TOP_OFFSET = 60;
 
-function ToastMessage({ type, text1, isVisible }: ToastConfigParams<unknown>): ReactElement | null {
+type ToastMessageProps = ToastConfigParams<{ action?: ToastAction }>;
+
+function ToastMessage({
+  type,
+  text1,
+  isVisible,
+  hide,
+  props: { action },
+}: ToastMessageProps): ReactElement | null {
   const styles = useStyles();
   if (!isVisible) return null;
   const isError = type === 'error';
@@ -20,6 +30,16 @@ function ToastMessage({ type, text1, isVisible }: ToastConfigParams<unknown>): R
       <Text weight="medium" style={styles.message}>
         {text1}
       </Text>
+      {action && (
+        <Button
+          variant="link"
+          label={action.label}
+          onPress={() => {
+            hide();
+            action.onPress();
+          }}
+        />
+      )}
     </Card>
   );
 }
@@ -39,8 +59,9 @@ const useStyles = createStylesHook((theme) => ({
     alignItems: 'center',
     maxWidth: MAX_CONTENT_WIDTH,
     marginHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
+    paddingVertical: 0,
+    borderColor: theme.muted,
     boxShadow: `0 8px 24px -8px ${theme.backdrop}`,
   },
-  message: { flexShrink: 1 },
+  message: { flexShrink: 1, paddingVertical: SPACING.md },
 }));

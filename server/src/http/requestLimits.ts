@@ -1,13 +1,19 @@
+import { isIPv6 } from 'node:net';
 import type { Request, RequestHandler } from 'express';
+import { IPv6 } from 'ipaddr.js';
 import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
 import { HttpProblem } from './problem';
 
 export const MAX_JSON_BODY_BYTES = 16 * 1024;
 const MAX_URL_LENGTH = 2048;
+const IPV4_MAPPED_PREFIX = '::ffff:';
 
 /** Express reads X-Forwarded-For only as far as TRUSTED_PROXY_COUNT allows. */
 export function getClientAddress(request: Request): string {
-  return request.ip ?? 'disconnected';
+  const { ip = '' } = request;
+  if (!isIPv6(ip) || ip.startsWith(IPV4_MAPPED_PREFIX)) return ip;
+  // One IPv6 subscriber can send from any address of a whole /64 network.
+  return IPv6.parse(ip).parts.slice(0, 4).join(':');
 }
 
 export const limitUrlLength: RequestHandler = (request, _response, next) => {

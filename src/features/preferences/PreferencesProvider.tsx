@@ -2,10 +2,15 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { Appearance, Platform, useColorScheme } from 'react-native';
-import { THEMES } from '../../theme/colors';
+import { THEMES, type Theme } from '../../theme/colors';
 import { ThemeContext } from '../../theme/useTheme';
 import { createDateFormatter, DateFormatterContext } from '../../utils/dateFormat';
 import { usePreferences } from './usePreferences';
+
+function applyBrowserTheme({ scheme, page }: Theme): void {
+  document.documentElement.style.colorScheme = scheme;
+  document.querySelector('meta[name="theme-color"]')?.setAttribute('content', page);
+}
 
 /** Hands the chosen theme and date format to the design kit, which knows no feature. */
 export function PreferencesProvider({ children }: { children: ReactNode }): ReactElement {
@@ -17,7 +22,7 @@ export function PreferencesProvider({ children }: { children: ReactNode }): Reac
   useEffect(() => {
     void setBackgroundColorAsync(theme.page);
     // What the platform draws, such as date pickers and scroll bars, follows the choice too.
-    if (Platform.OS === 'web') document.documentElement.style.colorScheme = theme.scheme;
+    if (Platform.OS === 'web') applyBrowserTheme(theme);
     else Appearance.setColorScheme(themePreference === 'system' ? 'unspecified' : themePreference);
   }, [theme, themePreference]);
 
