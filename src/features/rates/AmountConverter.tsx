@@ -1,0 +1,43 @@
+import { convertAmount, parseAmount } from '@fairlead/domain/rates/amount';
+import type { ExchangeRate } from '@fairlead/domain/rates/rateEndpoints';
+import type { ReactElement } from 'react';
+import { Text } from '../../components/Text';
+import { TextField } from '../../components/TextField';
+import { formatMoney } from '../../utils/numberFormat';
+
+const MAX_AMOUNT_LENGTH = 30;
+
+interface AmountConverterProps {
+  rate: ExchangeRate;
+  amountText: string;
+  onChangeAmountText: (text: string) => void;
+}
+
+export function AmountConverter({
+  rate: { from, to, rate },
+  amountText,
+  onChangeAmountText,
+}: AmountConverterProps): ReactElement {
+  const parsed = amountText.trim() ? parseAmount(amountText, from) : undefined;
+  return (
+    <>
+      <TextField
+        label={`Amount in ${from}`}
+        placeholder="0"
+        icon="calculator-outline"
+        inputMode="decimal"
+        enterKeyHint="done"
+        maxLength={MAX_AMOUNT_LENGTH}
+        value={amountText}
+        error={parsed?.error}
+        onChangeText={onChangeAmountText}
+      />
+      {parsed?.amount !== undefined && (
+        <Text role="status" aria-live="polite" color="muted">
+          {formatMoney(parsed.amount, from)} ={' '}
+          <Text variant="heading">{formatMoney(convertAmount(parsed.amount, rate, to), to)}</Text>
+        </Text>
+      )}
+    </>
+  );
+}

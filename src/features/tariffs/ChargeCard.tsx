@@ -1,0 +1,77 @@
+import type { Charge, PriceList } from '@fairlead/domain/tariffs/chargeGroups';
+import type { ReactElement } from 'react';
+import { Card, Divider } from '../../components/Card';
+import { Column, Row } from '../../components/Layout';
+import { Pill } from '../../components/Pill';
+import { Text } from '../../components/Text';
+import { ValueRow } from '../../components/ValueRow';
+import { useDateFormatter } from '../../utils/dateFormat';
+import { joinDetails } from '../shipments/shipmentText';
+import {
+  formatContainerType,
+  formatPrice,
+  formatScope,
+  formatUnit,
+  formatValidity,
+} from './tariffText';
+import { TierTable } from './TierTable';
+
+interface PriceSectionProps {
+  priceList: PriceList;
+  isAnnounced?: boolean;
+}
+
+function PriceSection({ priceList, isAnnounced }: PriceSectionProps): ReactElement {
+  const [firstTariff] = priceList;
+  const unit = formatUnit(firstTariff);
+  const validity = formatValidity(firstTariff, useDateFormatter());
+  const isUnitInRows = !firstTariff.clock && !firstTariff.containerType;
+  return (
+    <>
+      <Divider />
+      <Row wrap>
+        {isAnnounced && <Pill label="Announced" tone="info" />}
+        <Text variant="caption" color="muted">
+          {joinDetails(isUnitInRows ? undefined : unit, validity)}
+        </Text>
+      </Row>
+      {firstTariff.clock ? (
+        <TierTable priceList={priceList} rules={firstTariff.clock} />
+      ) : (
+        <Column gap="xs">
+          {priceList.map((tariff) => (
+            <ValueRow
+              key={tariff.id}
+              label={formatContainerType(tariff) ?? unit}
+              value={formatPrice(tariff)}
+            />
+          ))}
+        </Column>
+      )}
+    </>
+  );
+}
+
+export function ChargeCard({ charge }: { charge: Charge }): ReactElement {
+  const scope = formatScope(charge);
+  return (
+    <Card>
+      <Column>
+        <Text role="heading" aria-level={2} variant="heading">
+          {charge.name}
+        </Text>
+        {scope !== '' && (
+          <Text variant="detail" color="muted">
+            {scope}
+          </Text>
+        )}
+      </Column>
+      {charge.current.map((priceList) => (
+        <PriceSection key={priceList[0].id} priceList={priceList} />
+      ))}
+      {charge.announced.map((priceList) => (
+        <PriceSection key={priceList[0].id} priceList={priceList} isAnnounced />
+      ))}
+    </Card>
+  );
+}
