@@ -1,8 +1,12 @@
 import type { Database } from '../../server/src/db/database';
+import { seedNews } from './news';
 import { seedOffices } from './offices';
+import { seedRates } from './rates';
 import { seedNetwork } from './seedNetwork';
+import { seedTariffs } from './tariffs';
 
-export async function seedDemoCarrier(db: Database, _now: Date): Promise<void> {
+/** Dates the demo carrier from `now`. It can run again later, and keeps the rows of others. */
+export async function seedDemoCarrier(db: Database, now: Date): Promise<void> {
   await seedNetwork(db);
-  await seedOffices(db);
+  await Promise.all([seedTariffs(db, now), seedRates(db, now), seedNews(db, now), seedOffices(db)]);
 }
