@@ -1,11 +1,14 @@
+import { hasArrived } from '@fairlead/domain/shipments/arrival';
 import { describeIsoType } from '@fairlead/domain/shipments/isoType';
 import type { ShipmentReference } from '@fairlead/domain/shipments/reference';
 import type {
   Container,
   ReferenceType,
   Shipment,
+  ShipmentEvent,
   ShipmentStatus,
 } from '@fairlead/domain/shipments/shipment';
+import type { DateFormatter } from '../../utils/dateFormat';
 import { formatCount } from '../../utils/numberFormat';
 
 export const SHIPMENT_NOT_FOUND_MESSAGE = 'No shipment found for this number.';
@@ -70,4 +73,27 @@ export function formatPartialDelivery(containers: Container[]): string | undefin
 export function getShipmentPath({ id, reference, refType }: Shipment): string {
   const path = `/trace/${refType}/${encodeURIComponent(reference)}`;
   return refType === 'CONTAINER' ? `${path}?shipmentId=${id}` : path;
+}
+
+/** "ETA Munich", or "Arrived Munich" once `eta` holds the actual arrival. */
+export function formatEtaLabel(shipment: Shipment): string {
+  return `${hasArrived(shipment) ? 'Arrived' : 'ETA'} ${shipment.etaLocation?.name ?? ''}`.trim();
+}
+
+export function formatEvent(event: ShipmentEvent, formatTime: (time: string) => string): string {
+  return joinDetails(event.description, event.location, formatTime(event.time));
+}
+
+/** The plain text that is shared. It takes no watch, so it cannot include the private label. */
+export function formatShipmentSummary(shipment: Shipment, dateFormatter: DateFormatter): string {
+  const { status, eta, vessel, voyage, lastEvent, containers } = shipment;
+  const lines = [
+    formatReference(shipment),
+    joinDetails(formatRoute(shipment), formatEquipment(containers)),
+    `Status: ${joinDetails(STATUS_LABELS[status], formatPartialDelivery(containers))}`,
+    eta && `${formatEtaLabel(shipment)}: ${dateFormatter.formatDateTime(eta)}`,
+    vessel && `Vessel: ${joinDetails(vessel, voyage)}`,
+    lastEvent && `Last event: ${formatEvent(lastEvent, dateFormatter.formatDateTime)}`,
+  ];
+  return lines.filter(Boolean).join('\n');
 }

@@ -12,16 +12,16 @@ import { selectRetainedShipmentIds, SHIPMENT_FORMAT } from './storedShipments';
 function runShipmentQuery(
   shipmentId: string,
   pendingResult: Promise<ApiResult<Shipment>>,
+  requestNumber?: number,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const isRetained = selectRetainedShipmentIds(getState()).has(shipmentId);
-    await dispatch(
-      runQuery({
-        key: getShipmentQueryKey(shipmentId),
-        send: () => pendingResult,
-        storedFormat: isRetained ? SHIPMENT_FORMAT : undefined,
-      }),
-    );
+    const query = {
+      key: getShipmentQueryKey(shipmentId),
+      send: () => pendingResult,
+      storedFormat: isRetained ? SHIPMENT_FORMAT : undefined,
+    };
+    await dispatch(runQuery(query, requestNumber));
   };
 }
 
@@ -32,8 +32,9 @@ function getBatchItem(batch: ApiResult<(Shipment | null)[]>, index: number): Api
 }
 
 /** Caches, under its id, a shipment that a lookup by reference returned. */
-export function cacheShipment(shipment: Shipment): AppThunk<Promise<void>> {
-  return runShipmentQuery(shipment.id, Promise.resolve({ ok: true, data: shipment }));
+export function cacheShipment(shipment: Shipment, requestNumber?: number): AppThunk<Promise<void>> {
+  const result: ApiResult<Shipment> = { ok: true, data: shipment };
+  return runShipmentQuery(shipment.id, Promise.resolve(result), requestNumber);
 }
 
 function refreshBatch(shipmentIds: string[]): AppThunk<Promise<void>> {

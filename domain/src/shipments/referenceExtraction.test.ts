@@ -1,0 +1,74 @@
+import fc from 'fast-check';
+import { computeCheckDigit } from './reference';
+import { extractReferences } from './referenceExtraction';
+
+function extractNumbers(text) {
+  return extractReferences(text).map(({ reference }) => reference);
+}
+
+test.each([
+  'MSCU 100034-1',
+  'mscu100034/1',
+  'MSCU1000341/40HC/SEAL9',
+  'MSCU\u00a0100034\u00a01',
+  'MSCU 100 034 (1)',
+  'MSCU100034–1\u200b',
+  'CNTR-MSCU1000341',
+  'arrival_notice_MSCU1000341.pdf',
+  'Please collect (MSCU1000341) today.',
+])('extracts the container number from %j', (text) => {
+  expect(extractReferences(text)).toEqual([{ reference: 'MSCU1000341', refType: 'CONTAINER' }]);
+});
+
+test('detects the type of each reference', () => {
+  expect(extractReferences('48120937, DEMOSHA2611480; CSQU3054383')).toEqual([
+    { reference: '48120937', refType: 'BOOKING' },
+    { reference: 'DEMOSHA2611480', refType: 'BL' },
+    { reference: 'CSQU3054383', refType: 'CONTAINER' },
+  ]);
+});
+
+test.each([
+  ['B/L no.: 900000001', '900000001', 'BL'],
+  ['MBL DEMO-SHA-2611480', 'DEMOSHA2611480', 'BL'],
+  ['Booking ref AB1234', 'AB1234', 'BOOKING'],
+  ['BKG-48120937', '48120937', 'BOOKING'],
+])('takes the type from the label in %j', (text, reference, refType) => {
+  expect(extractReferences(text)).toEqual([{ reference, refType }]);
+});
+
+test('keeps a container number with a wrong check digit', () => {
+  expect(extractNumbers('ABCU1234561')).toEqual(['ABCU1234561']);
+});
+
+test('does not read the start of a longer B/L number as a container', () => {
+  expect(extractNumbers('MAEU123456789')).toEqual(['MAEU123456789']);
+});
+
+test('lists a repeated reference once', () => {
+  expect(extractNumbers('MSCU1000341 48120937 mscu 100034-1')).toEqual(['MSCU1000341', '48120937']);
+});
+
+test.each([
+  'Dear colleagues, transshipment documentation attached',
+  'Tel. 040 36149900, mobile +49 171 23456789',
+  'PO 4500123456, invoice no. 20270042, seal ML12345678, VAT DE123456789',
+  'imports12345678@example.com https://example.com/ticket/12345678',
+  'ETA 2027-03-10 or 10MAR2027, 2x40HC, 125000KGS',
+])('finds nothing in %j', (text) => {
+  expect(extractNumbers(text)).toEqual([]);
+});
+
+test('extracts every reference of a list, whatever the separator', () => {
+  const containerNumber = fc
+    .stringMatching(/^[A-Z]{3}U\d{6}$/)
+    .map((prefix) => `${prefix}${computeCheckDigit(prefix)}`);
+  const reference = fc.oneof(containerNumber, fc.stringMatching(/^(\d{8,10}|DEMO[A-Z]{3}\d{7})$/));
+  const separator = fc.constantFrom(' ', ',', ', ', ';', '\n', '\r\n', '\t', '\u00a0', ' / ');
+  fc.assert(
+    fc.property(fc.uniqueArray(reference), separator, (references, separatorText) => {
+      expect(extractNumbers(references.join(separatorText).toLowerCase())).toEqual(references);
+    }),
+    { seed: 6346 },
+  );
+});

@@ -1,0 +1,62 @@
+import { useState, type ReactElement, type Ref } from 'react';
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
+import DraggableFlatList from 'react-native-draggable-flatlist';
+import {
+  GestureHandlerRootView,
+  RefreshControl as GestureRefreshControl,
+  type FlatList,
+} from 'react-native-gesture-handler';
+import { RefreshControl } from '../../components/RefreshControl';
+import { MAX_CONTENT_WIDTH, SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
+import type { DashboardItem } from './dashboardItems';
+import type { ShipmentListProps } from './shipmentListProps';
+
+/** Above the platforms' scroll threshold, so scrolling wins unless a drag has disabled it. */
+const DRAG_ACTIVATION_DISTANCE = 16;
+
+/** On Android, only gesture-handler's own control cooperates with the list's pan gesture. */
+const ListRefreshControl = Platform.OS === 'android' ? GestureRefreshControl : RefreshControl;
+
+interface DraggableShipmentListProps extends ShipmentListProps {
+  initialNumToRender?: number;
+  ref?: Ref<FlatList<DashboardItem>>;
+}
+
+/** On native, a dropped cell flashes at its old offset unless a new key remounts it. */
+function getItemKey({ watch }: DashboardItem, index: number): string {
+  return Platform.OS === 'web' ? watch.shipmentId : `${watch.shipmentId}-${index}`;
+}
+
+/** The only Dashboard module that imports gesture-handler and reanimated. */
+export function DraggableShipmentList({
+  onMove,
+  refreshControl,
+  ...listProps
+}: DraggableShipmentListProps): ReactElement {
+  const [isDragging, setIsDragging] = useState(false);
+  const sideMargin = Math.max(0, useWindowDimensions().width - MAX_CONTENT_WIDTH) / 2;
+
+  return (
+    <GestureHandlerRootView style={styles.container}>
+      <DraggableFlatList
+        {...listProps}
+        // On web, the list's own gesture handler would cancel the drag.
+        {...(Platform.OS === 'web' && { enabled: false })}
+        containerStyle={styles.container}
+        keyExtractor={getItemKey}
+        activationDistance={DRAG_ACTIVATION_DISTANCE}
+        dragHitSlop={{ right: 0, width: sideMargin + SPACING.xxl + TOUCH_TARGET_SIZE }}
+        refreshControl={
+          refreshControl && <ListRefreshControl {...refreshControl.props} enabled={!isDragging} />
+        }
+        onDragBegin={() => setIsDragging(true)}
+        onDragEnd={({ from, to }) => {
+          setIsDragging(false);
+          if (from !== to) onMove(from, to);
+        }}
+      />
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ container: { flex: 1 } });

@@ -1,0 +1,42 @@
+import type { Shipment } from '@fairlead/domain/shipments/shipment';
+import type { ReactElement } from 'react';
+import { Text } from '../../components/Text';
+import { ValueRow } from '../../components/ValueRow';
+import { useDateFormatter } from '../../utils/dateFormat';
+import { LegProgress } from '../shipments/LegProgress';
+import {
+  formatEtaLabel,
+  formatEvent,
+  formatPartialDelivery,
+  formatRoute,
+  joinDetails,
+} from '../shipments/shipmentText';
+import type { CardField } from './dashboardSlice';
+
+interface ShipmentFieldsProps {
+  shipment: Shipment;
+  fields: CardField[];
+}
+
+export function ShipmentFields({ shipment, fields }: ShipmentFieldsProps): ReactElement {
+  const { formatDate, formatShortDateTime } = useDateFormatter();
+  const { eta, vessel, voyage, lastEvent } = shipment;
+  const route = formatRoute(shipment);
+  const partialDelivery = formatPartialDelivery(shipment.containers);
+  return (
+    <>
+      {route !== undefined && <Text weight="medium">{route}</Text>}
+      {fields.includes('PROGRESS') && <LegProgress shipment={shipment} />}
+      {partialDelivery !== undefined && <ValueRow label="Containers" value={partialDelivery} />}
+      {fields.includes('ETA') && eta !== undefined && (
+        <ValueRow label={formatEtaLabel(shipment)} value={formatDate(eta)} />
+      )}
+      {fields.includes('VESSEL') && vessel !== undefined && (
+        <ValueRow label="Vessel" value={joinDetails(vessel, voyage)} />
+      )}
+      {fields.includes('LAST_EVENT') && lastEvent && (
+        <ValueRow label="Last event" value={formatEvent(lastEvent, formatShortDateTime)} />
+      )}
+    </>
+  );
+}

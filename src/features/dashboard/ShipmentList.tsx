@@ -1,0 +1,1 @@
+export { DraggableShipmentList as ShipmentList } from './DraggableShipmentList';
