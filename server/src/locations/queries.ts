@@ -2,7 +2,19 @@ import type { Location } from '@fairlead/domain/locations/location';
 import { sql } from 'drizzle-orm';
 import type { Queryable } from '../db/database';
 import { getCountryName } from './countryNames';
-import { locations } from './tables';
+import { locations, type LocationRow } from './tables';
+
+export function toLocation({
+  code,
+  name,
+  country,
+  kind,
+  lat,
+  lng,
+  timeZone,
+}: LocationRow): Location {
+  return { code, name, country, countryName: getCountryName(country), kind, lat, lng, timeZone };
+}
 
 /** The known locations among `codes`, by code. */
 export async function findLocations(
@@ -13,7 +25,5 @@ export async function findLocations(
     .select()
     .from(locations)
     .where(sql`${locations.code} = any(${sql.param([...codes])})`);
-  return new Map(
-    rows.map((row) => [row.code, { ...row, countryName: getCountryName(row.country) }]),
-  );
+  return new Map(rows.map((row) => [row.code, toLocation(row)]));
 }
