@@ -54,7 +54,7 @@ const journeySummarySchema = z.object({
   status: shipmentStatusSchema,
   origin: shipmentLocationSchema.optional(),
   destination: shipmentLocationSchema.optional().describe('Absent while only a hub is known'),
-  eta: offsetTimeSchema.optional(),
+  eta: offsetTimeSchema.optional().describe('The actual arrival once the destination is reached'),
   etaLocation: shipmentLocationSchema.optional(),
   vessel: z.string().optional().describe('The current or next vessel'),
   voyage: z.string().optional(),
@@ -63,6 +63,7 @@ const journeySummarySchema = z.object({
   legsTotal: z.number().int(),
   deliveredAt: offsetTimeSchema.optional(),
 });
+export type JourneySummary = z.infer<typeof journeySummarySchema>;
 
 const containerSchema = journeySummarySchema.extend({
   number: z.string(),

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Queryable } from '../db/database';
+import { splitIntoBatches } from './batches';
 
 /** The payload is a comma-separated list of the shipment ids whose answers changed. */
 export const SHIPMENTS_CHANGED_CHANNEL = 'shipments_changed';
@@ -9,8 +10,8 @@ const IDS_PER_NOTIFICATION = 200;
 
 /** PostgreSQL delivers the notifications when `transaction` commits. */
 export async function notifyShipmentsChanged(transaction: Queryable, ids: string[]): Promise<void> {
-  for (let start = 0; start < ids.length; start += IDS_PER_NOTIFICATION) {
-    const payload = ids.slice(start, start + IDS_PER_NOTIFICATION).join(',');
+  for (const batch of splitIntoBatches(ids, IDS_PER_NOTIFICATION)) {
+    const payload = batch.join(',');
     await transaction.execute(sql`select pg_notify(${SHIPMENTS_CHANGED_CHANNEL}, ${payload})`);
   }
 }

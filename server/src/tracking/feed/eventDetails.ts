@@ -1,0 +1,101 @@
+import { transportModeSchema, type TransportMode } from '@fairlead/domain/common/transportMode';
+import { normalizeIsoType } from '@fairlead/domain/tracking/isoType';
+import type { EventContent } from '@fairlead/domain/tracking/trackingEvent';
+import type { DcsaEvent } from './dcsaEventSchema';
+
+const CARRIAGE_CODES = ['LOAD', 'DEPA', 'ARRI', 'DISC'];
+const DOOR_CODES = ['STUF', 'STRP', 'PICK', 'DROP'];
+const LOCODE_PATTERN = /^[A-Z]{2}[A-Z0-9]{3}$/;
+const TRANSSHIPMENT_PATTERN = /trans[- ]?s?hip|\bT\/S\b/i;
+
+export type EventDetails = Omit<EventContent, 'containerNumber' | 'documents'>;
+
+function readMode(
+  { transportCall, description = '' }: DcsaEvent,
+  code: string,
+): TransportMode | undefined {
+  const statedMode = transportModeSchema.options.find(
+    (mode) => mode === transportCall?.modeOfTransport,
+  );
+  const isCarriage = CARRIAGE_CODES.includes(code);
+  // Some feeds attach the booked vessel's call to gate events.
+  if (statedMode && (isCarriage || statedMode !== 'VESSEL')) return statedMode;
+  if (/\b(rail|train)\b/i.test(description)) return 'RAIL';
+  if (/\bbarge\b/i.test(description)) return 'BARGE';
+  if (!isCarriage) return undefined;
+  if (transportCall?.facilityTypeCode === 'CLOC') return 'TRUCK';
+  return transportCall?.facilityTypeCode === 'RAMP' ? 'RAIL' : 'VESSEL';
+}
+
+function readLocation(
+  event: DcsaEvent,
+  code: string,
+  mode?: TransportMode,
+): Pick<EventDetails, 'locode' | 'locationName' | 'facilityType'> {
+  const { eventLocation, transportCall } = event;
+  const callLocation = transportCall?.location;
+  const locode = [eventLocation, transportCall, callLocation]
+    .map((source) => source?.UNLocationCode?.replace(' ', '') ?? '')
+    .find((candidate) => LOCODE_PATTERN.test(candidate));
+  const facilityType =
+    [event, transportCall, eventLocation, callLocation].find((source) => source?.facilityTypeCode)
+      ?.facilityTypeCode ?? (DOOR_CODES.includes(code) ? 'CLOC' : undefined);
+  const isTruckCall = mode === 'TRUCK' && CARRIAGE_CODES.includes(code);
+  // The name of a customer's site names the customer, so only its city is kept.
+  const mayBeCustomerSite =
+    facilityType === 'CLOC' || DOOR_CODES.includes(code) || (isTruckCall && !facilityType);
+  const siteName = mayBeCustomerSite
+    ? undefined
+    : (eventLocation?.locationName ?? callLocation?.locationName);
+  const city = eventLocation?.address?.city ?? callLocation?.address?.city;
+  return { locode, locationName: city ?? siteName, facilityType };
+}
+
+function readVessel(
+  { transportCall = {} }: DcsaEvent,
+  code: string,
+): Pick<EventDetails, 'vesselImo' | 'vesselName' | 'voyage'> {
+  const { vessel, importVoyageNumber, exportVoyageNumber, carrierVoyageNumber } = transportCall;
+  const voyage = code === 'ARRI' || code === 'DISC' ? importVoyageNumber : exportVoyageNumber;
+  return {
+    // Feeders without a known IMO number share placeholders such as 0000000 and 9999999.
+    vesselImo: vessel?.vesselIMONumber?.match(/(?!0{7}|9{7})\d{7}$/)?.[0],
+    vesselName: vessel?.vesselName,
+    voyage: voyage ?? carrierVoyageNumber ?? exportVoyageNumber ?? importVoyageNumber,
+  };
+}
+
+function isEmptyContainer(
+  { emptyIndicatorCode, description = '' }: DcsaEvent,
+  facilityType?: string,
+): boolean {
+  if (emptyIndicatorCode) return emptyIndicatorCode === 'EMPTY';
+  return /\bempty\b/i.test(description) || facilityType === 'DEPO';
+}
+
+/** Everything but the event's references. `code` is its equipment, transport or shipment code. */
+export function readEventDetails(event: DcsaEvent, code: string): EventDetails {
+  const details = {
+    code,
+    classifier: event.eventClassifierCode,
+    time: event.eventDateTime,
+    isEmpty: false,
+    isTransshipment: false,
+  };
+  if (code === event.shipmentEventTypeCode) {
+    return { ...details, documentType: event.documentTypeCode ?? 'UNSPECIFIED' };
+  }
+  const mode = readMode(event, code);
+  const location = readLocation(event, code, mode);
+  const isWaterborne = CARRIAGE_CODES.includes(code) && (mode === 'VESSEL' || mode === 'BARGE');
+  return {
+    ...details,
+    ...location,
+    ...(isWaterborne && readVessel(event, code)),
+    mode,
+    isoType: event.ISOEquipmentCode && normalizeIsoType(event.ISOEquipmentCode),
+    isEmpty:
+      code === event.equipmentEventTypeCode && isEmptyContainer(event, location.facilityType),
+    isTransshipment: TRANSSHIPMENT_PATTERN.test(event.description ?? ''),
+  };
+}

@@ -1,0 +1,125 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import { MOVEMENT_CODES } from '@fairlead/domain/tracking/trackingEvent';
+import { z } from 'zod';
+import { InvalidPayloadError } from '../../imports/importer';
+import { parseJsonPayload } from '../../imports/payload';
+import { createTolerantObjectSchema } from '../../imports/tolerantSchemas';
+import { dcsaEventSchema } from './dcsaEventSchema';
+import { readEventDetails, type EventDetails } from './eventDetails';
+import { readEventLinks, type EventLink } from './eventLinks';
+
+const MAX_EVENTS_PER_PAYLOAD = 200_000;
+const EVENTS_PER_YIELD = 100;
+const EQUIPMENT_AND_TRANSPORT_CODES = [...MOVEMENT_CODES, 'INSP', 'RSEA', 'RMVD'];
+
+const envelopeSchema = createTolerantObjectSchema({
+  events: z.unknown(),
+  eventDateTime: z.unknown(),
+});
+
+export interface FeedEvent {
+  /** The position in the payload, from 1. */
+  position: number;
+  details: EventDetails;
+  links: EventLink[];
+  createdAt?: string;
+}
+
+export interface SkippedEvent {
+  position: number;
+  outcome: 'invalid' | 'unsupported' | 'unplaced';
+  reason: string;
+}
+
+function parseEventList(text: string): unknown[] {
+  const payload = parseJsonPayload(text);
+  if (Array.isArray(payload)) return payload;
+  const envelope = envelopeSchema.safeParse(payload).data;
+  if (Array.isArray(envelope?.events)) return envelope.events;
+  if (envelope?.eventDateTime) return [payload];
+  throw new InvalidPayloadError(
+    'Expected an array of DCSA events, or an object with an "events" array.',
+  );
+}
+
+function readEvent(item: unknown, position: number): FeedEvent | SkippedEvent {
+  const { data: event, error } = dcsaEventSchema.safeParse(item);
+  if (error) {
+    const [reason = ''] = error.issues.map(
+      ({ path, message }) => `${path.join('.') || 'event'}: ${message}`,
+    );
+    return { position, outcome: 'invalid', reason };
+  }
+  const code =
+    event.equipmentEventTypeCode ?? event.transportEventTypeCode ?? event.shipmentEventTypeCode;
+  if (!code) {
+    const reason =
+      'Expected equipmentEventTypeCode, transportEventTypeCode or shipmentEventTypeCode';
+    return { position, outcome: 'invalid', reason };
+  }
+  if (code !== event.shipmentEventTypeCode && !EQUIPMENT_AND_TRANSPORT_CODES.includes(code)) {
+    return {
+      position,
+      outcome: 'unsupported',
+      reason: `Track & Trace 2.2 has no event type ${code}`,
+    };
+  }
+  return {
+    position,
+    details: readEventDetails(event, code),
+    links: readEventLinks(event),
+    createdAt: event.eventCreatedDateTime,
+  };
+}
+
+/** The link for events without references: the payload's container, if it names exactly one. */
+function findFallbackLink(events: FeedEvent[]): EventLink | undefined {
+  const [containerNumber, ...otherNumbers] = new Set(
+    events.flatMap(({ links }) => links.flatMap((link) => link.containerNumber ?? [])),
+  );
+  return containerNumber && otherNumbers.length === 0
+    ? { containerNumber, documents: [] }
+    : undefined;
+}
+
+/** One bad event does not refuse the payload, unless the payload has no valid event at all. */
+export async function readEventPayload(
+  text: string,
+): Promise<{ events: FeedEvent[]; skippedEvents: SkippedEvent[] }> {
+  const items = parseEventList(text);
+  if (items.length > MAX_EVENTS_PER_PAYLOAD) {
+    throw new InvalidPayloadError(
+      `The payload has ${items.length} events and the limit is ${MAX_EVENTS_PER_PAYLOAD}.`,
+    );
+  }
+  const events: FeedEvent[] = [];
+  const skippedEvents: SkippedEvent[] = [];
+  for (const [index, item] of items.entries()) {
+    if (index % EVENTS_PER_YIELD === 0) await yieldToEventLoop();
+    const result = readEvent(item, index + 1);
+    if ('outcome' in result) skippedEvents.push(result);
+    else events.push(result);
+  }
+  const [firstSkipped] = skippedEvents;
+  if (
+    firstSkipped &&
+    events.length === 0 &&
+    skippedEvents.every(({ outcome }) => outcome === 'invalid')
+  ) {
+    throw new InvalidPayloadError(
+      `The payload has no valid event. Event 1: ${firstSkipped.reason}.`,
+    );
+  }
+
+  const fallbackLink = findFallbackLink(events);
+  for (const { position, links } of events.filter((event) => event.links.length === 0)) {
+    if (fallbackLink) links.push(fallbackLink);
+    else
+      skippedEvents.push({
+        position,
+        outcome: 'unplaced',
+        reason: 'It names no container, booking or B/L',
+      });
+  }
+  return { events: events.filter(({ links }) => links.length > 0), skippedEvents };
+}
