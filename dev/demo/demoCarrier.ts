@@ -1,4 +1,5 @@
 import type { Database } from '../../server/src/db/database';
+import { seedFeeds } from './feeds';
 import { seedNews } from './news';
 import { seedOffices } from './offices';
 import { seedRates } from './rates';
@@ -8,5 +9,11 @@ import { seedTariffs } from './tariffs';
 /** Dates the demo carrier from `now`. It can run again later, and keeps the rows of others. */
 export async function seedDemoCarrier(db: Database, now: Date): Promise<void> {
   await seedNetwork(db);
-  await Promise.all([seedTariffs(db, now), seedRates(db, now), seedNews(db, now), seedOffices(db)]);
+  await Promise.all([
+    seedFeeds(db, now),
+    seedTariffs(db, now),
+    seedRates(db, now),
+    seedNews(db, now),
+    seedOffices(db),
+  ]);
 }

@@ -2,6 +2,8 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@fairlead/domain/common/calendar';
 import type { DemoClock } from './clock';
 import { DEMO_SERVICES, type DemoService } from './network';
 
+export const CALL_REFERENCE_PREFIX = 'DEMO-';
+
 const WEEK_MS = 7 * DAY_MS;
 const PAST_WEEK_COUNT = 6;
 const FUTURE_WEEK_COUNT = 18;
@@ -68,7 +70,7 @@ function createRoundTrip(service: DemoService, weekOffset: number, clock: DemoCl
   }
 
   return rotation.map(({ port, bound, arrivalHour, departureHour }, callIndex) => ({
-    reference: `${code}-${voyageNumber}-${callIndex}`,
+    reference: `${CALL_REFERENCE_PREFIX}${code}-${voyageNumber}-${callIndex}`,
     serviceCode: code,
     vessel,
     voyage: `${voyageNumber}${bound}`,
