@@ -1,12 +1,10 @@
 import { addDays, HOUR_MS, MINUTE_MS } from '@fairlead/domain/common/calendar';
 import { getStartOfDayMs, getZonedDate } from '../../server/src/time/zonedTime';
-import type { DemoClock } from './clock';
+import { getTimeLapseStartMs, TIME_LAPSE_STEP_MS, type DemoClock } from './clock';
 import { CARGO_HANDLING_MS, findLegs, type Leg, type Transport } from './legs';
 import { getTimeZone } from './network';
 import type { DemoShipment } from './shipments';
 import type { PortCall } from './timetable';
-
-export const TIME_LAPSE_STEP_MS = 30_000;
 
 /** In days from loading. */
 const BOOKING_DAY = -20;
@@ -73,13 +71,11 @@ function createContainerMovements(legs: Leg[], pickUpDay?: number): Movement[] {
   ];
 }
 
-/** Spaces the movements one step apart, in a cycle that repeats from the time of seeding. */
 function compressIntoTimeLapse(movements: Movement[], clock: DemoClock): Movement[] {
-  const cycleMs = (movements.length + 1) * TIME_LAPSE_STEP_MS;
-  const cycleStartMs = clock.nowMs - ((clock.nowMs - clock.seededAtMs) % cycleMs);
+  const startMs = getTimeLapseStartMs(clock);
   return movements
     .toSorted((first, second) => first.timeMs - second.timeMs)
-    .map((movement, index) => ({ ...movement, timeMs: cycleStartMs + index * TIME_LAPSE_STEP_MS }));
+    .map((movement, index) => ({ ...movement, timeMs: startMs + index * TIME_LAPSE_STEP_MS }));
 }
 
 /** The whole journey of a shipment, past and future. */
