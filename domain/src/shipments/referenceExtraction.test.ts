@@ -45,6 +45,14 @@ test('does not read the start of a longer B/L number as a container', () => {
   expect(extractNumbers('MAEU123456789')).toEqual(['MAEU123456789']);
 });
 
+test.each(['PONU1234567', 'HSDU123456789'])('keeps %s, whose prefix resembles a label', (text) => {
+  expect(extractNumbers(text)).toEqual([text]);
+});
+
+test('does not apply the last header of a table to its first cell', () => {
+  expect(extractNumbers('Booking\tPO\n48120937\t7731')).toEqual(['48120937']);
+});
+
 test('lists a repeated reference once', () => {
   expect(extractNumbers('MSCU1000341 48120937 mscu 100034-1')).toEqual(['MSCU1000341', '48120937']);
 });

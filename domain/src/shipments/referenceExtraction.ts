@@ -16,14 +16,15 @@ const IGNORED_PATTERNS = {
   url: /\bHTTPS?:\/\/\S+/g,
   phoneNumber: /(?:\+|\b(?:TEL|PHONE|MOBILE|FAX)[ .:(]{1,4})\d(?:[ ()./-]{0,2}\d){6,14}\b/g,
   otherIdentifier: new RegExp(
-    `\\b(?:SEAL|PO|ORDER|INVOICE|INV|VAT|EORI|IBAN|HS CODE|HS)${LABEL_SUFFIX}[A-Z]{0,3}\\d\\w*`,
+    `\\b(?:SEAL|PO|ORDER|INVOICE|INV|VAT|EORI|IBAN|HS CODE|HS)(?:\\b${LABEL_SUFFIX}[A-Z]{0,3})?\\d\\w*`,
     'g',
   ),
 };
 
+const DOCUMENT_LABEL = /\b(?:(B\/L|[HM]?BL|BILL OF LADING)|(BOOKING|BKG))\b/;
+const WORD_WITH_DIGIT = /\b((?:[A-Z]{2,7}-){0,2}[A-Z]*\d[A-Z0-9]*)/;
 const LABELLED_WORD = new RegExp(
-  `(?:\\b(?:(B/L|[HM]?BL|BILL OF LADING)|(BOOKING|BKG))\\b${LABEL_SUFFIX})?` +
-    '\\b((?:[A-Z]{2,7}-){0,2}[A-Z]*\\d[A-Z0-9]*)',
+  `(?:${DOCUMENT_LABEL.source}${LABEL_SUFFIX})?${WORD_WITH_DIGIT.source}`,
   'g',
 );
 
@@ -62,4 +63,8 @@ export function extractReferences(text: string): ShipmentReference[] {
     if (parsed && !references.has(parsed.reference)) references.set(parsed.reference, parsed);
   }
   return [...references.values()];
+}
+
+export function hasDocumentLabel(text: string): boolean {
+  return DOCUMENT_LABEL.test(text.toUpperCase());
 }

@@ -33,6 +33,7 @@ export function DragHandle({
       {onDragStart && (
         <View
           aria-hidden
+          testID="drag-surface"
           onStartShouldSetResponder={() => true}
           onResponderGrant={onDragStart}
           onResponderTerminationRequest={() => false}

@@ -5,14 +5,13 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ChipGroup } from '../../components/ChipGroup';
-import { IconButton } from '../../components/IconButton';
 import { createOptions } from '../../components/option';
 import { Text } from '../../components/Text';
-import { TextField } from '../../components/TextField';
 import { SPACING } from '../../theme/tokens';
 import { REFERENCE_TYPE_LABELS } from '../shipments/shipmentText';
 import { PastedReferences } from './PastedReferences';
 import { getReferenceError } from './referenceErrors';
+import { ReferenceField } from './ReferenceField';
 import { parseTraceInput } from './traceInput';
 
 const TYPE_OPTIONS = createOptions(REFERENCE_TYPE_LABELS);
@@ -61,28 +60,12 @@ export function TraceForm({ onTrace, onWatched }: TraceFormProps): ReactElement 
 
   return (
     <Card style={styles.form}>
-      <TextField
-        label="Reference"
-        placeholder="B/L, booking or container"
-        icon="search-outline"
+      <ReferenceField
         value={text}
         error={input.kind === 'overLimit' ? input.message : error}
-        onChangeText={changeText}
-        onSubmitEditing={() => lookup && submitLookup(lookup)}
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="search"
-        trailing={
-          text !== '' && (
-            <IconButton
-              icon="close-circle"
-              label="Clear reference"
-              color="muted"
-              onPress={() => changeText('')}
-            />
-          )
-        }
+        isExpanded={input.kind !== 'single'}
+        onChange={changeText}
+        onSubmit={() => lookup && submitLookup(lookup)}
       />
       {input.kind === 'list' && (
         <PastedReferences

@@ -4,14 +4,14 @@ import {
   normalizeReference,
   type ShipmentReference,
 } from '@fairlead/domain/shipments/reference';
-import { extractReferences } from '@fairlead/domain/shipments/referenceExtraction';
+import {
+  extractReferences,
+  hasDocumentLabel,
+} from '@fairlead/domain/shipments/referenceExtraction';
 import { formatCount } from '../../utils/numberFormat';
 
 const MAX_TEXT_LENGTH = 20_000;
 const MAX_LISTED_REFERENCES = 100;
-
-/** "MAEU 123456789": a carrier code that is set apart is still part of the B/L number. */
-const SEPARATED_CARRIER_CODE = /^\s*[A-Z]{4}\s/i;
 
 type TraceInput =
   | { kind: 'single'; lookup: ShipmentReference }
@@ -39,6 +39,7 @@ export function parseTraceInput(text: string): TraceInput {
   if (references.length > 1 || !isValidReference(reference, 'BL')) {
     return { kind: 'list', references };
   }
-  const hasCarrierCode = extracted.refType !== 'CONTAINER' && SEPARATED_CARRIER_CODE.test(text);
-  return { kind: 'single', lookup: hasCarrierCode ? wholeText : extracted };
+  // Unlabelled text such as "MAEU 123456789" is one document number with separators in it.
+  const isDelimited = extracted.refType === 'CONTAINER' || hasDocumentLabel(text);
+  return { kind: 'single', lookup: isDelimited ? extracted : wholeText };
 }
