@@ -2,10 +2,9 @@ import { addDays, LOCAL_DATE_FORMAT } from '@fairlead/domain/common/calendar';
 import type { LocalDate } from '@fairlead/domain/common/primitives';
 import { directionSchema } from '@fairlead/domain/tariffs/tariff';
 import moment from 'moment';
-import { z } from 'zod';
 import type { Queryable } from '../../server/src/db/database';
 import { ecbRates, exchangeRates } from '../../server/src/rates/tables';
-import { readCsvRows } from './dataFiles';
+import { DEMO_LOCATIONS } from './network';
 import { COUNTRY_PROFILES } from './tariffsByCountry';
 
 const WEEK_OFFSETS = [-6, -5, -4, -3, -2, -1, 0, 1, 2];
@@ -21,9 +20,8 @@ function varyRate(rate: number, date: LocalDate): number {
 function createCarrierRates(now: Date): (typeof exchangeRates.$inferInsert)[] {
   const monday = moment.utc(now).startOf('isoWeek').format(LOCAL_DATE_FORMAT);
   const weekStarts = WEEK_OFFSETS.map((weekOffset) => addDays(monday, 7 * weekOffset));
-  const locations = readCsvRows('locations.csv', z.object({ code: z.string(), kind: z.string() }));
 
-  return locations.flatMap(({ code, kind }) => {
+  return DEMO_LOCATIONS.flatMap(({ code, kind }) => {
     const profile = COUNTRY_PROFILES.find(({ country }) => code.startsWith(country));
     if (kind !== 'PORT' || !profile) return [];
     const [fromCurrency, baseRate] =

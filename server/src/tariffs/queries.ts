@@ -1,3 +1,4 @@
+import { containerTypeSchema } from '@fairlead/domain/common/containerType';
 import type { WorkingCalendar } from '@fairlead/domain/freeTime/dayCounting';
 import type { ClockRules, Tariff, Tier } from '@fairlead/domain/tariffs/tariff';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
@@ -56,7 +57,7 @@ export async function listTariffs(db: Queryable): Promise<Tariff[]> {
       tariffs.name,
       sql`${tariffs.trade} nulls first`,
       sql`${tariffs.port} nulls first`,
-      sql`${tariffs.containerType} nulls first`,
+      sql`array_position(${sql.param(containerTypeSchema.options)}, ${tariffs.containerType}) nulls first`,
       tariffs.validFrom,
     );
   return rows.map(toTariff);
