@@ -1,0 +1,96 @@
+import { getDistanceKm, type Coordinates } from '@fairlead/domain/common/coordinates';
+import { LRUCache } from 'lru-cache';
+import TinyQueue from 'tinyqueue';
+import { isArcAtSea } from './landMask';
+import { loadLaneNetwork, type LaneNode } from './laneNetwork';
+
+const MAX_CACHED_LEGS = 10_000;
+const MAX_APPROACH_KM = 500;
+/** A port's coordinates lie on the shore or a little inland. */
+const APPROACH_LAND_TOLERANCE_KM = 20;
+/** A stretch of lane this many times the direct distance is cut short where the sea is open. */
+const MIN_DETOUR_RATIO = 1.08;
+const MAX_SHORTCUT_KM = 3000;
+
+interface SearchState {
+  node: LaneNode;
+  distanceKm: number;
+  /** `distanceKm` plus the great-circle distance that remains. */
+  lowerBoundKm: number;
+  previous?: SearchState;
+}
+
+let laneNodes: LaneNode[] | undefined;
+const legCache = new LRUCache<string, Coordinates[]>({ max: MAX_CACHED_LEGS });
+
+/** The nearest node, which may end a lane that leads the wrong way, and those across open water. */
+function findApproachNodes(port: Coordinates): Set<LaneNode> {
+  laneNodes ??= loadLaneNetwork();
+  const approaches = laneNodes.map((node) => ({ node, distanceKm: getDistanceKm(port, node) }));
+  const nearest = approaches.reduce((best, other) =>
+    other.distanceKm < best.distanceKm ? other : best,
+  );
+  const openApproaches = approaches.filter(
+    ({ node, distanceKm }) =>
+      distanceKm < MAX_APPROACH_KM && isArcAtSea(port, node, APPROACH_LAND_TOLERANCE_KM),
+  );
+  return new Set([nearest, ...openApproaches].map(({ node }) => node));
+}
+
+function getWaypoints({ node: { lat, lng }, previous }: SearchState): Coordinates[] {
+  return [...(previous ? getWaypoints(previous) : []), { lat, lng }];
+}
+
+/** A* search from any approach node of `from` to any of `to`. */
+function findShortestLane(from: Coordinates, to: Coordinates): Coordinates[] {
+  const endNodes = findApproachNodes(to);
+  const settledNodes = new Set<LaneNode>();
+  const queue = new TinyQueue<SearchState>(
+    [],
+    (first, second) => first.lowerBoundKm - second.lowerBoundKm,
+  );
+  const enqueueNode = (node: LaneNode, distanceKm: number, previous?: SearchState): void =>
+    queue.push({ node, distanceKm, lowerBoundKm: distanceKm + getDistanceKm(node, to), previous });
+
+  for (const node of findApproachNodes(from)) enqueueNode(node, getDistanceKm(from, node));
+  for (let state = queue.pop(); state; state = queue.pop()) {
+    if (endNodes.has(state.node)) return getWaypoints(state);
+    if (settledNodes.has(state.node)) continue;
+    settledNodes.add(state.node);
+    for (const { node, distanceKm } of state.node.edges) {
+      if (!settledNodes.has(node)) enqueueNode(node, state.distanceKm + distanceKm, state);
+    }
+  }
+  throw new Error(`No sea lane joins ${from.lat},${from.lng} and ${to.lat},${to.lng}`);
+}
+
+/** The network is sparse in places, where its shortest lane zigzags. */
+function removeDetours([start, ...remainingPoints]: Coordinates[]): Coordinates[] {
+  if (!start) return [];
+  let nextIndex = 0;
+  let laneKm = 0;
+  remainingPoints.forEach((point, index) => {
+    laneKm += getDistanceKm(remainingPoints[index - 1] ?? start, point);
+    const directKm = getDistanceKm(start, point);
+    const isDetour = directKm < MAX_SHORTCUT_KM && laneKm > directKm * MIN_DETOUR_RATIO;
+    if (isDetour && isArcAtSea(start, point)) nextIndex = index;
+  });
+  return [start, ...removeDetours(remainingPoints.slice(nextIndex))];
+}
+
+function findWaypoints(from: Coordinates, to: Coordinates): Coordinates[] {
+  const isNeighbor = getDistanceKm(from, to) < MAX_APPROACH_KM;
+  if (isNeighbor && isArcAtSea(from, to, APPROACH_LAND_TOLERANCE_KM)) return [];
+  const key = [from.lat, from.lng, to.lat, to.lng].join();
+  const waypoints = legCache.get(key) ?? removeDetours(findShortestLane(from, to));
+  legCache.set(key, waypoints);
+  return waypoints;
+}
+
+/** A line through `ports`, in order, that follows the sea lanes between them. */
+export function findSeaPath(ports: Coordinates[]): Coordinates[] {
+  return ports.flatMap((port, portIndex) => {
+    const nextPort = ports[portIndex + 1];
+    return nextPort ? [port, ...findWaypoints(port, nextPort)] : port;
+  });
+}
