@@ -30,7 +30,9 @@ export interface DerivedShipment {
 
 function getLoadLocodes(journeys: Journey[]): string[] {
   const loads = journeys
-    .flatMap(({ events }) => events)
+    .flatMap(({ events, emptyReturn }) =>
+      events.filter(({ timeMs }) => timeMs < (emptyReturn?.timeMs ?? Infinity)),
+    )
     .filter(
       (event) =>
         event.code === 'LOAD' && event.mode === 'VESSEL' && isActual(event) && !event.isEmpty,

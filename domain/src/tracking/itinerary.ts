@@ -5,13 +5,14 @@ import {
   compareByTime,
   isActual,
   isAtCustomerSite,
+  isByRailOrBarge,
   isCargoMovement,
   isGateOut,
   isSameLocation,
   isSameVessel,
   type TrackingEvent,
 } from './trackingEvent';
-import { dropReplacedVessels, findReversedLoads } from './vesselChanges';
+import { findReversedLoads } from './vesselChanges';
 
 const DOOR_ARRIVAL_CODES = ['ARRI', 'GTIN', 'DROP', 'DISC'];
 
@@ -40,18 +41,32 @@ export function isDoorArrival(event: TrackingEvent): boolean {
   return !event.isEmpty && isAtCustomerSite(event) && DOOR_ARRIVAL_CODES.includes(event.code);
 }
 
-function resolveEvents(events: TrackingEvent[], reversedLoads: TrackingEvent[]): TrackingEvent[] {
-  const effectiveEvents = events.filter((event) => !reversedLoads.includes(event));
-  const ownActuals = effectiveEvents.filter((event) => isActual(event) && event.containerNumber);
-  const missedSailings = reversedLoads.filter(
-    (load) => !ownActuals.some((event) => event.code === 'LOAD' && isSameVessel(event, load)),
+function isMainCarriage(event: TrackingEvent): boolean {
+  const isByWaterOrRail = event.mode === 'VESSEL' || isByRailOrBarge(event);
+  return isByWaterOrRail && isCargoMovement(event) && !isAtCustomerSite(event);
+}
+
+/** Drops the reversed loads, and the sailings of a vessel that did not load the container again. */
+function dropMissedSailings(
+  events: TrackingEvent[],
+  reversedLoads: TrackingEvent[],
+): TrackingEvent[] {
+  const remaining = events.filter((event) => !reversedLoads.includes(event));
+  const loads = remaining.filter((event) => isActual(event) && event.code === 'LOAD');
+  const missed = reversedLoads.filter(
+    (reversed) => !loads.some((load) => isSameVessel(load, reversed)),
   );
-  const applicableEvents = effectiveEvents.filter(
-    (event) => !missedSailings.some((load) => isSameVessel(event, load)),
-  );
-  return dropOvertakenPlans(
-    selectWinningVersions(dropReplacedVessels(applicableEvents, ownActuals)),
-  );
+  return remaining.filter((event) => !missed.some((reversed) => isSameVessel(event, reversed)));
+}
+
+/** Feeds often give no facility type for the consignee's site, where the last truck leg ends. */
+function inferCustomerSite(events: TrackingEvent[]): TrackingEvent[] {
+  const lastCarriage = events.findLast(isMainCarriage);
+  const last = events.findLast((event) => isCargoMovement(event) && !isAtCustomerSite(event));
+  const isTruckArrival = last?.code === 'ARRI' && last.mode === 'TRUCK' && !last.facilityType;
+  if (!isTruckArrival || !lastCarriage || isSameLocation(last, lastCarriage)) return events;
+  if (!events.some(({ mode }) => mode === 'VESSEL')) return events;
+  return events.map((event) => (event === last ? { ...event, facilityType: 'CLOC' } : event));
 }
 
 /** Leaves out what follows the empty return, and sea moves of the container without its cargo. */
@@ -64,10 +79,7 @@ function dropStrayEvents({ events, emptyReturn }: ItinerarySource): TrackingEven
 }
 
 function findDoorDelivery(actuals: TrackingEvent[]): TrackingEvent | undefined {
-  const lastCarriageIndex = actuals.findLastIndex(
-    (event) =>
-      isCargoMovement(event) && event.mode && event.mode !== 'TRUCK' && !isAtCustomerSite(event),
-  );
+  const lastCarriageIndex = actuals.findLastIndex(isMainCarriage);
   return lastCarriageIndex === -1
     ? undefined
     : actuals.slice(lastCarriageIndex).find(isDoorArrival);
@@ -90,7 +102,8 @@ export function buildItinerary(source: ItinerarySource): Itinerary {
   const { emptyReturn } = source;
   const journeyEvents = dropStrayEvents(source);
   const reversedLoads = findReversedLoads(journeyEvents);
-  const events = resolveEvents(journeyEvents, reversedLoads);
+  const winningVersions = selectWinningVersions(dropMissedSailings(journeyEvents, reversedLoads));
+  const events = inferCustomerSite(dropOvertakenPlans(winningVersions));
   const actuals = events.filter(isActual);
   const doorDelivery = findDoorDelivery(actuals);
   const plans = events.filter((event) => !isActual(event) && (event.isEmpty || !doorDelivery));

@@ -1,5 +1,6 @@
 import { compareByRecency, isCompatibleMode } from './precedence';
 import {
+  hasVessel,
   isActual,
   isAtCustomerSite,
   isCargoMovement,
@@ -11,6 +12,7 @@ import {
   isSameVessel,
   type TrackingEvent,
 } from './trackingEvent';
+import { dropReplacedVessels } from './vesselChanges';
 
 /** True when `actual`, at the location of `plan`, can only have happened after it. */
 function isLaterStep(actual: TrackingEvent, plan: TrackingEvent): boolean {
@@ -24,15 +26,36 @@ function isLaterStep(actual: TrackingEvent, plan: TrackingEvent): boolean {
   return ['DISC', 'GTIN', 'DROP'].includes(actual.code) && isCompatibleMode(actual, plan);
 }
 
+/** The plans that connect, leg by leg, to the container's last actual movement. */
+function findOnwardPlans(events: TrackingEvent[]): Set<TrackingEvent> {
+  const cargoEvents = events.filter(isCargoMovement);
+  const plans = cargoEvents.filter((event) => !isActual(event));
+  const reached = new Set(cargoEvents.filter(isActual).slice(-1));
+  for (const event of reached) {
+    for (const plan of plans) {
+      const isSameTransport = hasVessel(event)
+        ? isSameVessel(event, plan)
+        : event.mode === plan.mode && event.timeMs < plan.timeMs;
+      const isNext = isOutbound(event)
+        ? isInbound(plan) && isSameTransport
+        : isSameLocation(event, plan);
+      if (isNext) reached.add(plan);
+    }
+  }
+  return reached;
+}
+
 /** True when the cargo is already beyond `plan`. A plan that is merely overdue is not passed. */
-function isPassed(plan: TrackingEvent, cargoActuals: TrackingEvent[]): boolean {
+function isPassed(plan: TrackingEvent, cargoActuals: TrackingEvent[], isOnward: boolean): boolean {
   const lastActual = cargoActuals.at(-1);
   if (!lastActual) return false;
   if (plan.isEmpty) return isGateOut(plan) || (!isGateIn(plan) && plan.timeMs < lastActual.timeMs);
 
   const localActuals = cargoActuals.filter((actual) => isSameLocation(actual, plan));
   if (localActuals.length === 0) {
-    return cargoActuals.some((actual) => isOutbound(actual) && actual.timeMs > plan.timeMs);
+    return (
+      !isOnward && cargoActuals.some((actual) => isOutbound(actual) && actual.timeMs > plan.timeMs)
+    );
   }
   if (!isSameLocation(lastActual, plan)) return true;
   return localActuals.some((actual) => isLaterStep(actual, plan));
@@ -95,13 +118,16 @@ function isBeforeArrival(plan: TrackingEvent, events: TrackingEvent[]): boolean 
   );
 }
 
-/** `events` holds one version of each milestone, in time order. Actual events always stay. */
+/** `events` holds one version of each milestone, in time order. */
 export function dropOvertakenPlans(events: TrackingEvent[]): TrackingEvent[] {
   const diverted = events.filter((event) => !isActual(event) && isDiverted(event, events));
-  const remaining = events.filter((event) => !diverted.includes(event));
+  const remaining = dropReplacedVessels(events.filter((event) => !diverted.includes(event)));
   const orphaned = findOrphanedPlans(diverted, remaining);
-  const cargoActuals = events.filter((event) => isActual(event) && isCargoMovement(event));
+  const onwardPlans = findOnwardPlans(remaining);
+  const cargoActuals = remaining.filter((event) => isActual(event) && isCargoMovement(event));
   const isOvertaken = (plan: TrackingEvent): boolean =>
-    orphaned.includes(plan) || isPassed(plan, cargoActuals) || isBeforeArrival(plan, remaining);
+    orphaned.includes(plan) ||
+    isPassed(plan, cargoActuals, onwardPlans.has(plan)) ||
+    isBeforeArrival(plan, remaining);
   return remaining.filter((event) => isActual(event) || !isOvertaken(event));
 }

@@ -39,7 +39,7 @@ export interface TrackingEvent extends EventContent {
   lastImportId: number;
 }
 
-export function isActual(event: EventContent): boolean {
+export function isActual(event: Pick<EventContent, 'classifier'>): boolean {
   return event.classifier === 'ACT';
 }
 

@@ -20,38 +20,61 @@ function isCompetingCall(left: TrackingEvent, right: TrackingEvent): boolean {
   );
 }
 
-/**
- * Drops every event of a vessel that another vessel replaced on its leg. A vessel named by one of
- * `confirmedEvents` always stays. Among the others, the most recently reported one wins.
- */
-export function dropReplacedVessels(
-  events: TrackingEvent[],
-  confirmedEvents: TrackingEvent[],
-): TrackingEvent[] {
-  const calls = events.filter(hasVessel);
-  const keptCalls = calls.filter((call) =>
-    confirmedEvents.some((event) => isSameVessel(event, call)),
-  );
-  const decidedCalls = new Set(keptCalls);
+/** A container's own actual event proves the vessel. One linked by document may be a sibling's. */
+function getEvidenceRank(call: TrackingEvent): number {
+  return isActual(call) ? 1 + Number(Boolean(call.containerNumber)) : 0;
+}
+
+/** The calls of each vessel, with the best attested and most recently reported vessel first. */
+function groupByVessel(calls: TrackingEvent[]): TrackingEvent[][] {
   const rankedCalls = calls.toSorted(
     (left, right) =>
-      Number(isActual(right)) - Number(isActual(left)) ||
+      getEvidenceRank(right) - getEvidenceRank(left) ||
       compareByRecency(right, left) ||
       compareByTime(right, left),
   );
+  const groups: TrackingEvent[][] = [];
   for (const call of rankedCalls) {
-    if (decidedCalls.has(call)) continue;
-    const vesselCalls = calls.filter((other) => isSameVessel(call, other));
-    const isReplaced = vesselCalls.some((own) =>
-      keptCalls.some((kept) => isCompetingCall(own, kept)),
-    );
-    for (const vesselCall of vesselCalls) {
-      decidedCalls.add(vesselCall);
-      if (!isReplaced) keptCalls.push(vesselCall);
-    }
+    const group = groups.find((members) => members.some((member) => isSameVessel(member, call)));
+    if (group) group.push(call);
+    else groups.push([call]);
   }
-  const keptCallSet = new Set(keptCalls);
-  return events.filter((event) => !hasVessel(event) || keptCallSet.has(event));
+  return groups;
+}
+
+/** A middle leg whose feeding vessel and onward vessel were both replaced via other hubs. */
+function isDisconnected(
+  vesselCalls: TrackingEvent[],
+  keptCalls: TrackingEvent[],
+  replacedCalls: TrackingEvent[],
+): boolean {
+  const hasConnection = (call: TrackingEvent, others: TrackingEvent[]): boolean =>
+    others.some((other) => isOutbound(other) !== isOutbound(call) && isSameLocation(other, call));
+  return (
+    new Set(vesselCalls.map(isOutbound)).size === 2 &&
+    vesselCalls.every(
+      (call) =>
+        !isActual(call) && hasConnection(call, replacedCalls) && !hasConnection(call, keptCalls),
+    )
+  );
+}
+
+/** Drops every event of a vessel that another vessel replaced on its leg. */
+export function dropReplacedVessels(events: TrackingEvent[]): TrackingEvent[] {
+  const vessels = groupByVessel(events.filter(hasVessel));
+  const keptCalls: TrackingEvent[] = [];
+  const replacedCalls: TrackingEvent[] = [];
+  for (const calls of vessels) {
+    const isProven = calls.some((call) => isActual(call) && call.containerNumber);
+    const hasCompetitor = calls.some((call) =>
+      keptCalls.some((kept) => isCompetingCall(call, kept)),
+    );
+    if (hasCompetitor && !isProven) replacedCalls.push(...calls);
+    else keptCalls.push(...calls);
+  }
+  const disconnected = vessels.filter((calls) => isDisconnected(calls, keptCalls, replacedCalls));
+  const droppedCalls = new Set([...replacedCalls, ...disconnected.flat()]);
+  return events.filter((event) => !droppedCalls.has(event));
 }
 
 /** The loads and discharges of a container that was taken off again in its port of loading. */

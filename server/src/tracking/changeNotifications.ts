@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Queryable } from '../db/database';
-import { splitIntoBatches } from './batches';
+import { splitIntoBatches } from '../imports/batches';
 
 /** The payload is a comma-separated list of the shipment ids whose answers changed. */
 export const SHIPMENTS_CHANGED_CHANNEL = 'shipments_changed';

@@ -2,7 +2,7 @@ import { createReferenceKey, type ReferenceKey } from '@fairlead/domain/tracking
 import type { TrackingEvent } from '@fairlead/domain/tracking/trackingEvent';
 import { sql } from 'drizzle-orm';
 import type { Queryable } from '../db/database';
-import { splitIntoBatches } from './batches';
+import { splitIntoBatches } from '../imports/batches';
 import { computeDigest } from './digest';
 import type { FeedEvent } from './feed/readEventPayload';
 import { documentContainers, eventImports, shipmentEvents } from './tables';

@@ -27,6 +27,15 @@ function readMode(
   return transportCall?.facilityTypeCode === 'RAMP' ? 'RAIL' : 'VESSEL';
 }
 
+function readFacilityType(event: DcsaEvent, code: string): string | undefined {
+  const { eventLocation, transportCall, emptyIndicatorCode } = event;
+  const statedType = [event, transportCall, eventLocation, transportCall?.location]
+    .map((source) => source?.facilityTypeCode)
+    .find(Boolean);
+  const mayBeEmptyReturn = code === 'DROP' && emptyIndicatorCode === 'EMPTY';
+  return statedType ?? (DOOR_CODES.includes(code) && !mayBeEmptyReturn ? 'CLOC' : undefined);
+}
+
 function readLocation(
   event: DcsaEvent,
   code: string,
@@ -37,9 +46,7 @@ function readLocation(
   const locode = [eventLocation, transportCall, callLocation]
     .map((source) => source?.UNLocationCode?.replace(' ', '') ?? '')
     .find((candidate) => LOCODE_PATTERN.test(candidate));
-  const facilityType =
-    [event, transportCall, eventLocation, callLocation].find((source) => source?.facilityTypeCode)
-      ?.facilityTypeCode ?? (DOOR_CODES.includes(code) ? 'CLOC' : undefined);
+  const facilityType = readFacilityType(event, code);
   const isTruckCall = mode === 'TRUCK' && CARRIAGE_CODES.includes(code);
   // The name of a customer's site names the customer, so only its city is kept.
   const mayBeCustomerSite =

@@ -1,5 +1,5 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-import { MOVEMENT_CODES } from '@fairlead/domain/tracking/trackingEvent';
+import { isActual, MOVEMENT_CODES } from '@fairlead/domain/tracking/trackingEvent';
 import { z } from 'zod';
 import { InvalidPayloadError } from '../../imports/importer';
 import { parseJsonPayload } from '../../imports/payload';
@@ -64,12 +64,14 @@ function readEvent(item: unknown, position: number): FeedEvent | SkippedEvent {
       reason: `Track & Trace 2.2 has no event type ${code}`,
     };
   }
-  return {
-    position,
-    details: readEventDetails(event, code),
-    links: readEventLinks(event),
-    createdAt: event.eventCreatedDateTime,
-  };
+  const details = readEventDetails(event, code);
+  const links = readEventLinks(event);
+  // Linked by document, one container's gate-out would deliver all of its siblings.
+  if (event.equipmentEventTypeCode && isActual(details) && !links[0]?.containerNumber) {
+    const reason = 'equipmentReference: Expected a container number of 4 letters and 7 digits';
+    return { position, outcome: 'unplaced', reason };
+  }
+  return { position, details, links, createdAt: event.eventCreatedDateTime };
 }
 
 /** The link for events without references: the payload's container, if it names exactly one. */

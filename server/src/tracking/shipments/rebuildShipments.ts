@@ -3,12 +3,17 @@ import type { Journey } from '@fairlead/domain/tracking/journeys';
 import { createReferenceKey, type ReferenceKey } from '@fairlead/domain/tracking/referenceKey';
 import type { Queryable } from '../../db/database';
 import { findLocations } from '../../locations/queries';
-import { splitIntoBatches } from '../batches';
+import { splitIntoBatches } from '../../imports/batches';
 import { notifyShipmentsChanged } from '../changeNotifications';
 import { loadScope } from './loadScope';
 import { listLocodes, localizeShipment } from './localizeShipment';
 import { assignIdentities, computeJourneyDigest } from './shipmentIdentity';
-import { findIdentitiesByKey, getLocationRevision, upsertShipments } from './shipmentQueries';
+import {
+  deleteUnanchoredShipments,
+  findIdentitiesByKey,
+  getLocationRevision,
+  upsertShipments,
+} from './shipmentQueries';
 
 /** These bound the memory in use, and the time between two turns of the event loop. */
 const KEYS_PER_SCOPE = 300;
@@ -46,6 +51,7 @@ export async function rebuildShipments(
   const locationRevision = await getLocationRevision(transaction);
   const pendingKeys = new Set(touchedKeys);
   for (const seedKeys of splitIntoBatches(pendingKeys, KEYS_PER_SCOPE)) {
+    await deleteUnanchoredShipments(transaction, seedKeys);
     const seedIdentities = await findIdentitiesByKey(transaction, seedKeys);
     const isOutdated = (journey: Journey): boolean => {
       const stored = seedIdentities.get(createReferenceKey('CONTAINER', journey.containerNumber));

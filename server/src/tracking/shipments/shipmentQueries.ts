@@ -1,7 +1,7 @@
 import type { ReferenceKey } from '@fairlead/domain/tracking/referenceKey';
-import { sql } from 'drizzle-orm';
+import { and, eq, isNotNull, notExists, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
-import { locationRevision, shipments, type ShipmentRow } from '../tables';
+import { locationRevision, shipmentEvents, shipments, type ShipmentRow } from '../tables';
 import type { ShipmentIdentity } from './shipmentIdentity';
 
 /** Read it before the locations themselves, so that a concurrent edit makes the result look stale. */
@@ -23,6 +23,32 @@ export async function findIdentitiesByKey(
   const identitiesByKey = new Map<ReferenceKey, ShipmentIdentity[]>(keys.map((key) => [key, []]));
   for (const row of rows) identitiesByKey.get(row.referenceKey)?.push(row);
   return identitiesByKey;
+}
+
+/** Without this, a journey whose events staff deleted would still answer for its container. */
+export async function deleteUnanchoredShipments(
+  db: Queryable,
+  keys: ReferenceKey[],
+): Promise<void> {
+  const { referenceKey, anchorEventDigest } = shipments;
+  const anchorEvent = db
+    .select({ digest: shipmentEvents.digest })
+    .from(shipmentEvents)
+    .where(
+      and(
+        eq(shipmentEvents.referenceKey, referenceKey),
+        eq(shipmentEvents.digest, anchorEventDigest),
+      ),
+    );
+  await db
+    .delete(shipments)
+    .where(
+      and(
+        sql`${referenceKey} = any(${sql.param(keys)})`,
+        isNotNull(anchorEventDigest),
+        notExists(anchorEvent),
+      ),
+    );
 }
 
 /** Returns the ids of the rows whose response body changed. New rows have no watcher yet. */
