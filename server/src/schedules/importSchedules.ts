@@ -4,7 +4,8 @@ import type { Queryable } from '../db/database';
 import type { Importer } from '../imports/importer';
 import { parseJsonPayload } from '../imports/payload';
 import { findLocations } from '../locations/queries';
-import { isSubstitution, mergeCall } from './feed/mergeCall';
+import { splitIntoBatches } from '../imports/batches';
+import { mergeCall } from './feed/mergeCall';
 import { parseSchedules, type CallValues, type ParsedCall } from './feed/parseSchedules';
 import { findCallsByReference, lockTimetable, replaceCalls } from './feed/queries';
 import { resolveCallTimes } from './timetable/callTimes';
@@ -35,6 +36,21 @@ function findCallProblem(call: CallValues, ports: Map<string, Location>): string
   return arrivalMs || departureMs ? undefined : 'it has no arrival or departure time';
 }
 
+/** The stored call that `call`'s vessel takes over, as when a real vessel replaces a dummy. */
+function findSubstitutedCall(
+  { namedCallKeys }: ImportState,
+  sameReferenceCalls: CallValues[],
+  call: CallValues,
+): CallValues | undefined {
+  return sameReferenceCalls.find(
+    (stored) =>
+      stored.serviceCode === call.serviceCode &&
+      stored.portCode === call.portCode &&
+      stored.importVoyage === (call.importVoyage ?? null) &&
+      !namedCallKeys.has(getCallKey(stored)),
+  );
+}
+
 async function importBatch(db: Queryable, batch: ParsedCall[], state: ImportState): Promise<void> {
   const updates = batch.flatMap(({ values }) => values ?? []);
   const storedCalls = await findCallsByReference(
@@ -49,24 +65,16 @@ async function importBatch(db: Queryable, batch: ParsedCall[], state: ImportStat
   const oldCalls: CallValues[] = [];
   const newCalls = new Map<string, CallValues>();
 
-  function findPreviousCall(update: CallValues): CallValues | undefined {
-    const candidates = storedCalls.get(update.reference) ?? [];
-    return (
-      newCalls.get(getCallKey(update)) ??
-      candidates.find((call) => call.vesselId === update.vesselId) ??
-      candidates.find(
-        (call) => isSubstitution(call, update) && !state.namedCallKeys.has(getCallKey(call)),
-      )
-    );
-  }
-
   for (const update of updates) state.namedCallKeys.add(getCallKey(update));
   for (const { path, values, problem: parseProblem } of batch) {
     if (!values) {
       reportSkippedCall(state, path, parseProblem);
       continue;
     }
-    const previousCall = findPreviousCall(values);
+    const sameReferenceCalls = storedCalls.get(values.reference) ?? [];
+    const previousCall =
+      newCalls.get(getCallKey(values)) ??
+      sameReferenceCalls.find(({ vesselId }) => vesselId === values.vesselId);
     const call = mergeCall(previousCall, values);
     const problem = findCallProblem(call, ports);
     if (problem) {
@@ -75,7 +83,8 @@ async function importBatch(db: Queryable, batch: ParsedCall[], state: ImportStat
       state.counts.unchanged++;
     } else {
       state.counts.stored++;
-      if (previousCall) oldCalls.push(previousCall);
+      const oldCall = previousCall ?? findSubstitutedCall(state, sameReferenceCalls, call);
+      if (oldCall) oldCalls.push(oldCall);
       newCalls.set(getCallKey(call), call);
     }
   }
@@ -93,12 +102,9 @@ export const importSchedules: Importer = async (db, text) => {
   };
   await db.transaction(async (transaction) => {
     await lockTimetable(transaction);
-    const batch: ParsedCall[] = [];
-    for (const call of parseSchedules(payload)) {
-      batch.push(call);
-      if (batch.length === BATCH_SIZE) await importBatch(transaction, batch.splice(0), state);
+    for (const batch of splitIntoBatches(parseSchedules(payload), BATCH_SIZE)) {
+      await importBatch(transaction, batch, state);
     }
-    await importBatch(transaction, batch, state);
   });
   return { counts: state.counts, warnings: state.warnings };
 };

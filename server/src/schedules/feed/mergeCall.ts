@@ -15,12 +15,3 @@ export function mergeCall(stored: CallValues | undefined, update: CallValues): C
   const definedEntries = Object.entries(update).filter(([, value]) => value !== undefined);
   return { ...call, ...(Object.fromEntries(definedEntries) as CallValues) };
 }
-
-/** Another vessel takes over the call, as when a dummy vessel is replaced by a real one. */
-export function isSubstitution(stored: CallValues, update: CallValues): boolean {
-  return (
-    stored.serviceCode === update.serviceCode &&
-    stored.portCode === update.portCode &&
-    stored.importVoyage === update.importVoyage
-  );
-}

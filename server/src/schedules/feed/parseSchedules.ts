@@ -1,50 +1,55 @@
 import { z } from 'zod';
 import { InvalidPayloadError } from '../../imports/importer';
-import type { vesselCalls } from '../tables';
 import {
-  createDcsaObjectSchema,
-  dcsaCodeSchema,
-  dcsaTextSchema,
-  dcsaTimeSchema,
-} from './dcsaValues';
+  createTolerantObjectSchema,
+  timestampSchema,
+  upperCaseCodeSchema,
+} from '../../imports/tolerantSchemas';
+import type { vesselCalls } from '../tables';
 
 const CANCELLED_STATUS_CODES = ['OMIT', 'BLNK'];
 /** OVS reserves this voyage number for "not known". */
 const UNKNOWN_VOYAGE = '9999R';
 
-const voyageSchema = dcsaTextSchema.transform((voyage) =>
-  voyage === UNKNOWN_VOYAGE ? undefined : voyage,
-);
+const voyageSchema = z
+  .string()
+  .transform((voyage) => (voyage === UNKNOWN_VOYAGE ? undefined : voyage));
 
-const timestampSchema = createDcsaObjectSchema({
-  eventTypeCode: dcsaCodeSchema,
-  eventClassifierCode: dcsaCodeSchema,
-  eventDateTime: dcsaTimeSchema
-    .refine((time) => time.toISOString().startsWith('20'), 'Expected a year from 2000 to 2099')
+const callTimeSchema = createTolerantObjectSchema({
+  eventTypeCode: upperCaseCodeSchema,
+  eventClassifierCode: upperCaseCodeSchema,
+  eventDateTime: timestampSchema
+    .pipe(
+      z.coerce
+        .date()
+        .refine((time) => time.toISOString().startsWith('20'), 'Expected a year from 2000 to 2099'),
+    )
     .optional(),
 });
 
-const callSchema = createDcsaObjectSchema({
-  transportCallReference: dcsaTextSchema,
+const callSchema = createTolerantObjectSchema({
+  transportCallReference: z.string(),
   carrierImportVoyageNumber: voyageSchema.optional(),
   carrierExportVoyageNumber: voyageSchema.optional(),
-  location: createDcsaObjectSchema({ UNLocationCode: dcsaCodeSchema.optional() }).optional(),
-  statusCode: dcsaCodeSchema.optional(),
-  statusCodes: z.array(dcsaCodeSchema).default([]),
-  timestamps: z.array(timestampSchema).default([]),
+  location: createTolerantObjectSchema({
+    UNLocationCode: upperCaseCodeSchema.optional(),
+  }).optional(),
+  statusCode: upperCaseCodeSchema.optional(),
+  statusCodes: z.array(upperCaseCodeSchema.trim()).default([]),
+  timestamps: z.array(callTimeSchema).default([]),
 });
 
-const vesselSchema = createDcsaObjectSchema({
-  vesselIMONumber: dcsaTextSchema.optional(),
-  MMSINumber: dcsaTextSchema.optional(),
-  vesselName: dcsaTextSchema.optional(),
+const vesselSchema = createTolerantObjectSchema({
+  vesselIMONumber: z.string().optional(),
+  MMSINumber: z.string().optional(),
+  vesselName: z.string().optional(),
   isDummyVessel: z.unknown(),
   transportCalls: z.array(z.unknown()).default([]),
 });
 
-const serviceSchema = createDcsaObjectSchema({
-  carrierServiceCode: dcsaTextSchema,
-  carrierServiceName: dcsaTextSchema.optional(),
+const serviceSchema = createTolerantObjectSchema({
+  carrierServiceCode: z.string(),
+  carrierServiceName: z.string().optional(),
   vesselSchedules: z.array(vesselSchema).default([]),
 });
 

@@ -1,0 +1,38 @@
+import type { SearchGraph } from '../timetable/searchGraph';
+import type { VesselLeg } from './journey';
+
+const MAX_TRANSSHIPMENTS = 3;
+
+/** The best that the starts so far achieve with at most `transshipments` transshipments. */
+export interface Round {
+  transshipments: number;
+  /** The earliest end at the target. Nothing after it can be part of a better journey. */
+  endTime: number;
+  /** By stop: the earliest arrival. */
+  arrivalTimes: Float64Array;
+  /** By stop: the leg that improved the arrival and has not been continued yet. */
+  newLegs: Map<number, VesselLeg>;
+  /** By stop: every departure at this time or later has been scanned. */
+  scannedDepartureTimes: Float64Array;
+  /** By vessel: every call at this index or later has been scanned. */
+  scannedCallIndexes: Int32Array;
+}
+
+export interface ScanState {
+  graph: SearchGraph;
+  /** Indexed by number of transshipments. */
+  rounds: Round[];
+}
+
+export function createScanState(graph: SearchGraph): ScanState {
+  const stopCount = graph.departuresByStop.length;
+  const rounds = Array.from({ length: MAX_TRANSSHIPMENTS + 1 }, (_, transshipments): Round => ({
+    transshipments,
+    endTime: Infinity,
+    arrivalTimes: new Float64Array(stopCount).fill(Infinity),
+    newLegs: new Map(),
+    scannedDepartureTimes: new Float64Array(stopCount).fill(Infinity),
+    scannedCallIndexes: graph.vesselEndIndexes.slice(),
+  }));
+  return { graph, rounds };
+}
