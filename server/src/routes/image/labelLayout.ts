@@ -144,7 +144,7 @@ export function placeLabels(labels: Label[], path: Point[]): PlacedLabel[] {
     for (const label of labels) {
       placements.delete(label);
       const cheapest = findCheapestPlacement(label, [...placements.values()], ports, path);
-      if (cheapest) placements.set(label, cheapest.candidate);
+      if (cheapest) placements.set(label, cheapest);
     }
   }
   return [...placements.values()];
