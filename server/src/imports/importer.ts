@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import type { Database } from '../db/database';
 
 export const MAX_IMPORT_BYTES = 32 * 1024 * 1024;
@@ -7,12 +8,11 @@ export interface ImportOptions {
   reportProgress?: (doneCount: number, totalCount: number) => void;
 }
 
-export interface ImportReport {
-  /** Totals by outcome, such as `{ stored: 12, unchanged: 3, skipped: 1 }`. */
-  counts: Record<string, number>;
-  /** Why records were skipped, each with its position in the input. */
-  warnings: string[];
-}
+export const importReportSchema = z.object({
+  counts: z.record(z.number()).describe('Totals by outcome, such as stored or skipped'),
+  warnings: z.array(z.string()).describe('Why records were skipped, with their positions'),
+});
+export type ImportReport = z.infer<typeof importReportSchema>;
 
 /** Applies one payload in one transaction. The command and the signed feeds both call it. */
 export type Importer = (
