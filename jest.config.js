@@ -12,6 +12,15 @@ const APP_ESM_PACKAGES = [
 ];
 const SERVER_ESM_PACKAGES = ['d3-', 'internmap', 'tinyqueue'];
 
+function createNodeProject(displayName, testMatch) {
+  return {
+    displayName,
+    testMatch,
+    transform: { '\\.m?[jt]s$': '@swc/jest' },
+    transformIgnorePatterns: [`/node_modules/(?!${SERVER_ESM_PACKAGES.join('|')})`],
+  };
+}
+
 function createAppProject(platform) {
   return {
     displayName: platform,
@@ -29,12 +38,11 @@ function createAppProject(platform) {
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    {
-      displayName: 'node',
-      testMatch: ['<rootDir>/{domain,server,dev,scripts,test}/**/*.test.ts'],
-      transform: { '\\.[jt]s$': '@swc/jest' },
-      transformIgnorePatterns: [`/node_modules/(?!${SERVER_ESM_PACKAGES.join('|')})`],
-    },
+    createNodeProject('node', [
+      '<rootDir>/{domain,server,dev,bench,test}/**/*.test.ts',
+      '!**/test/release/**',
+    ]),
+    createNodeProject('release', ['<rootDir>/test/release/*.test.ts']),
     createAppProject('ios'),
     createAppProject('android'),
   ],
