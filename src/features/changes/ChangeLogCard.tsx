@@ -16,7 +16,7 @@ import { useIsForeground } from '../../utils/useIsForeground';
 import { markChangesSeen, selectChangeLog, type LogEntry } from './changesSlice';
 import { describeChange } from './changeText';
 
-const COLLAPSED_ENTRY_COUNT = 3;
+const COLLAPSED_ENTRY_COUNT = 2;
 
 interface ChangeLogCardProps {
   shipmentId: string;
@@ -41,8 +41,10 @@ function ChangeRow({ entry, isNew }: { entry: LogEntry; isNew: boolean }): React
         <Icon name={icon} size={16} color={tone} />
       </View>
       <Column fill>
-        <Row spread wrap gap="xs">
-          <Text weight="semibold">{title}</Text>
+        <Row>
+          <Text weight="semibold" style={styles.title}>
+            {title}
+          </Text>
           {isNew && <Pill label="New" />}
         </Row>
         <Text variant="detail">{detail}</Text>
@@ -99,5 +101,6 @@ export function ChangeLogCard(props: ChangeLogCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start' },
+  title: { flex: 1 },
   symbol: { padding: SPACING.sm, borderRadius: RADIUS.full },
 });

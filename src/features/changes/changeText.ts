@@ -1,24 +1,27 @@
 import type { ShipmentChange } from '@fairlead/domain/changes/shipmentChange';
-import { DAY_MS, HOUR_MS } from '@fairlead/domain/common/calendar';
+import { countDaysBetween, DAY_MS, getLocalDate, HOUR_MS } from '@fairlead/domain/common/calendar';
 import type { OffsetTime } from '@fairlead/domain/common/primitives';
 import type { DateFormatter } from '../../utils/dateFormat';
 import { formatCount } from '../../utils/numberFormat';
 import { joinDetails } from '../shipments/shipmentText';
 
-/** "5 hours earlier", "4 days later". */
+/** "5 hours earlier", "4 days later". Days are calendar days, as on the Dashboard. */
 function formatEtaMove(from: OffsetTime, to: OffsetTime): string {
   const moveMs = Date.parse(to) - Date.parse(from);
   const durationMs = Math.abs(moveMs);
+  const dayCount = Math.abs(countDaysBetween(getLocalDate(from), getLocalDate(to)));
   const duration =
     durationMs < DAY_MS
       ? formatCount(Math.floor(durationMs / HOUR_MS), 'hour')
-      : formatCount(Math.floor(durationMs / DAY_MS), 'day');
+      : formatCount(dayCount, 'day');
   return `${duration} ${moveMs > 0 ? 'later' : 'earlier'}`;
 }
 
 function formatTotalEtaMove(firstSeenEta: OffsetTime, eta: OffsetTime): string {
   const isUnmoved = Math.abs(Date.parse(eta) - Date.parse(firstSeenEta)) < HOUR_MS;
-  return isUnmoved ? 'as first seen' : `${formatEtaMove(firstSeenEta, eta)} than first seen`;
+  return isUnmoved
+    ? 'Back to the ETA first seen'
+    : `${formatEtaMove(firstSeenEta, eta)} than first seen`;
 }
 
 /** The change log and the notifications use the same text. */
@@ -29,10 +32,11 @@ export function describeChange(
   switch (change.kind) {
     case 'ETA_MOVED': {
       const { location, eta, previousEta, firstSeenEta } = change;
-      const total = previousEta === firstSeenEta ? '' : formatTotalEtaMove(firstSeenEta, eta);
+      const lines = [joinDetails(location, `now ${formatShortDateTime(eta)}`)];
+      if (previousEta !== firstSeenEta) lines.push(formatTotalEtaMove(firstSeenEta, eta));
       return {
         title: `ETA ${formatEtaMove(previousEta, eta)}`,
-        detail: joinDetails(location, `now ${formatShortDateTime(eta)}`, total),
+        detail: lines.join('\n'),
       };
     }
     case 'VESSEL_ROLLED':

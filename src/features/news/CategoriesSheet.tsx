@@ -19,7 +19,7 @@ export function CategoriesSheet({ isOpen, onClose }: CategoriesSheetProps): Reac
   const enabledCategories = useAppSelector(selectEnabledCategories);
   return (
     <Sheet title="Categories" isOpen={isOpen} onClose={onClose}>
-      <Text color="muted">Choose what you see in the feed and are notified about.</Text>
+      <Text color="muted">For your feed and your notifications.</Text>
       <Column gap="xs">
         {NEWS_CATEGORIES.map((category) => (
           <SwitchRow

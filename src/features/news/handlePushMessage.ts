@@ -1,4 +1,5 @@
 import type { Headline, PushMessage } from '@fairlead/domain/push/pushMessage';
+import { collapseNotifications } from '../../services/collapseNotifications';
 import type { LocalNotification } from '../../services/notifier';
 import type { AppThunk } from '../../store/types';
 import { getArticlePath } from './newsApi';
@@ -6,29 +7,20 @@ import { CATEGORY_DETAILS } from './newsCategories';
 import { selectCursor, selectIsCategoryEnabled, setCursor } from './newsSlice';
 import { reconcileSubscriptions } from './subscriptionThunks';
 
-/** A longer backlog, as after a holiday, becomes one notification. */
-const MAX_SEPARATE_NOTIFICATIONS = 5;
-
-function createNotifications(articles: Headline[], cursor: number): LocalNotification[] {
-  if (articles.length <= MAX_SEPARATE_NOTIFICATIONS) {
-    return articles.map(({ id, category, title }) => ({
-      id: `article/${id}`,
-      channel: 'news',
-      title: CATEGORY_DETAILS[category].label,
-      body: title,
-      linkPath: getArticlePath(id),
-    }));
-  }
-  const latestArticles = articles.slice(-MAX_SEPARATE_NOTIFICATIONS).reverse();
-  return [
-    {
-      id: `articles/${cursor}`,
-      channel: 'news',
-      title: `${articles.length} new articles`,
-      body: latestArticles.map(({ title }) => title).join('\n'),
-      linkPath: '/news',
-    },
-  ];
+function createNotifications(articles: Headline[]): LocalNotification[] {
+  const notifications = articles.map(({ id, category, title }) => ({
+    id: `article/${id}`,
+    channel: 'news' as const,
+    title: CATEGORY_DETAILS[category].label,
+    body: title,
+    linkPath: getArticlePath(id),
+  }));
+  return collapseNotifications(notifications, {
+    channel: 'news',
+    title: `${articles.length} new articles`,
+    body: `Latest: ${articles.at(-1)?.title}`,
+    linkPath: '/news',
+  });
 }
 
 export function handlePushMessage(message: PushMessage): AppThunk<Promise<void>> {
@@ -43,7 +35,7 @@ export function handlePushMessage(message: PushMessage): AppThunk<Promise<void>>
       selectIsCategoryEnabled(getState(), category),
     );
     await Promise.all([
-      ...createNotifications(subscribedArticles, cursor).map((item) => notifier.show(item)),
+      ...createNotifications(subscribedArticles).map((item) => notifier.show(item)),
       dispatch(reconcileSubscriptions(mutedCategories)),
     ]);
   };

@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card, Divider } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
+import { Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Pill } from '../../components/Pill';
 import { SwitchRow } from '../../components/SwitchRow';
+import { Text } from '../../components/Text';
 import type { PermissionStatus } from '../../services/notifier';
 import { useAppDispatch, useAppSelector, useServices } from '../../store/hooks';
 import type { Tone } from '../../theme/colors';
@@ -48,10 +49,10 @@ export function NotificationSettings(): ReactElement {
 
   return (
     <Card>
-      <ListRow
-        title="Permission"
-        trailing={permission && <Pill {...PERMISSION_PILLS[permission]} />}
-      />
+      <Row spread wrap>
+        <Text weight="medium">Permission</Text>
+        {permission && <Pill {...PERMISSION_PILLS[permission]} />}
+      </Row>
       {permission === 'denied' && <DeniedBanner />}
       {permission === 'unsupported' && (
         <Notice

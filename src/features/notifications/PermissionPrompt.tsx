@@ -23,7 +23,7 @@ export function PermissionPrompt(): ReactElement | null {
       <ListRow
         icon="notifications-outline"
         title="Get news as it is published"
-        subtitle="Only from the categories you keep on."
+        subtitle="Only from your categories."
       />
       <Row wrap>
         <Button

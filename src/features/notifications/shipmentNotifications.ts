@@ -34,7 +34,7 @@ export function createShipmentNotification(
 ): LocalNotification {
   const name = joinDetails(shipment.reference, selectWatch(state, shipment.id)?.label);
   return {
-    id: `${shipment.id}/${title}/${detail}`,
+    id: encodeURI(`${shipment.id}/${title}/${detail}`),
     channel: 'shipments',
     title,
     body: `${name}\n${detail}`,

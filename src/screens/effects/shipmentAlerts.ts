@@ -8,9 +8,10 @@ import {
   selectDateFormatter,
 } from '../../features/notifications/shipmentNotifications';
 import { selectWatchedShipments } from '../../features/shipments/shipmentSelectors';
+import { collapseNotifications } from '../../services/collapseNotifications';
 import type { AppThunk } from '../../store/types';
 
-/** Logs the changes of all watched shipments and, if alerts are on, notifies of each. */
+/** Logs the changes of all watched shipments and, if alerts are on, notifies of them. */
 export function reportShipmentChanges(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { notifier }) => {
     const state = getState();
@@ -22,7 +23,13 @@ export function reportShipmentChanges(): AppThunk<Promise<void>> {
       );
     });
     if (!selectAreShipmentAlertsEnabled(state)) return;
-    await Promise.all(notifications.map((notification) => notifier.show(notification)));
+    const collapsedNotifications = collapseNotifications(notifications, {
+      channel: 'shipments',
+      title: `${notifications.length} changes to your shipments`,
+      body: 'Open the Dashboard to see what is new.',
+      linkPath: '/dashboard',
+    });
+    await Promise.all(collapsedNotifications.map((notification) => notifier.show(notification)));
   };
 }
 
