@@ -1,6 +1,7 @@
 import fc from 'fast-check';
+import { LABEL_HEIGHT } from './labelCandidates';
 import { measureLabelWidth } from './labelFont';
-import { LABEL_HEIGHT, placeLabels } from './labelLayout';
+import { placeLabels } from './labelLayout';
 import { MAP_HEIGHT, MAP_WIDTH } from './mapStyle';
 
 function getBox({ center: [x, y], width }) {

@@ -1,35 +1,23 @@
+import {
+  LABEL_HEIGHT,
+  listCandidates,
+  type Label,
+  type PlacedLabel,
+  type Point,
+} from './labelCandidates';
 import { MAP_HEIGHT, MAP_WIDTH } from './mapStyle';
 
-export const LABEL_HEIGHT = 11;
 const LABEL_SPACING = 5;
 const EDGE_MARGIN = 6;
 const PORT_CLEARANCE = 3.5;
-/** Distances from a port to its label. Beyond the first, a leader line joins them. */
-const OFFSETS = [5.5, 13, 21, 30, 42, 56, 72] as const;
-const DIRECTION_COUNT = 16;
-const LEADER_SAMPLE_SPACING = 1.5;
+const AMBIGUOUS_DISTANCE = 5.5;
+const LINE_CLEARANCE = 2;
 /** Costs are in points of offset. */
 const COVERED_PATH_COST = 30;
 const CROSSED_LEADER_COST = 30;
 const AMBIGUITY_COST = 14;
-const PASS_COUNT = 3;
-
-export type Point = [x: number, y: number];
-
-interface Label {
-  text: string;
-  width: number;
-  port: Point;
-}
-
-export interface PlacedLabel extends Label {
-  center: Point;
-  offset: number;
-  /** Where the box faces the port, `offset` away from it. */
-  anchor: Point;
-  /** Points along the line from the port to the label. Empty for a label beside its port. */
-  leader: Point[];
-}
+const OMISSION_COST = 1000;
+const ATTEMPT_COUNT = 12;
 
 function coversPoint({ center, width }: PlacedLabel, [x, y]: Point, clearance = 0): boolean {
   return (
@@ -60,42 +48,17 @@ function isInsideMap({ center: [x, y], width }: PlacedLabel): boolean {
   );
 }
 
-function createCandidate(label: Label, offset: number, angle: number): PlacedLabel {
-  const [directionX, directionY] = [Math.cos(angle), Math.sin(angle)];
-  const getPointAt = (distance: number): Point => [
-    label.port[0] + directionX * distance,
-    label.port[1] + directionY * distance,
-  ];
-  const [x, y] = getPointAt(offset);
-  // The box touches that point with the corner or edge that faces the port.
-  const center: Point = [
-    x + (Math.sign(Math.round(directionX * 2)) * label.width) / 2,
-    y + (directionY * LABEL_HEIGHT) / 2,
-  ];
-  const length = offset === OFFSETS[0] ? 0 : Math.floor(offset / LEADER_SAMPLE_SPACING);
-  const leader = Array.from({ length }, (_, index) => getPointAt(index * LEADER_SAMPLE_SPACING));
-  return { ...label, center, offset, anchor: [x, y], leader };
-}
-
-function* listCandidates(label: Label): Iterable<PlacedLabel> {
-  for (const offset of OFFSETS) {
-    for (let direction = 0; direction < DIRECTION_COUNT; direction++) {
-      yield createCandidate(label, offset, (2 * Math.PI * direction) / DIRECTION_COUNT);
-    }
-  }
-}
-
 function getCost(label: PlacedLabel, others: PlacedLabel[], ports: Point[], path: Point[]): number {
   const otherPorts = ports.filter((port) => port !== label.port);
   const outerLeader = label.leader.slice(3);
   const coversPath = path.some((point) => coversPoint(label, point, 1));
   const crossesPort = otherPorts.some((port) => isNear(outerLeader, port, PORT_CLEARANCE));
-  const adjoinsOtherPort = otherPorts.some((port) => coversPoint(label, port, OFFSETS[0]));
+  const adjoinsOtherPort = otherPorts.some((port) => coversPoint(label, port, AMBIGUOUS_DISTANCE));
   const facesOtherPort =
     label.leader.length === 0 && isNear(otherPorts, label.anchor, label.offset);
-  const followsPath = outerLeader.some((point) => isNear(path, point, 2));
+  const followsPath = outerLeader.some((point) => isNear(path, point, LINE_CLEARANCE));
   const crossesLeader = others.some(({ leader }) =>
-    leader.some((point) => isNear(outerLeader, point, LEADER_SAMPLE_SPACING)),
+    leader.some((point) => isNear(outerLeader, point, LINE_CLEARANCE)),
   );
   // Among equals, a label level with its port reads best.
   const slope = Math.abs(label.center[1] - label.port[1]) / label.offset;
@@ -114,9 +77,9 @@ function findCheapestPlacement(
   others: PlacedLabel[],
   ports: Point[],
   path: Point[],
-): PlacedLabel | undefined {
+): { placement?: PlacedLabel; cost: number } {
   let cheapest: PlacedLabel | undefined;
-  let lowestCost = Infinity;
+  let lowestCost = OMISSION_COST;
   for (const candidate of listCandidates(label)) {
     // Candidates come nearest first, and none costs less than its offset.
     if (candidate.offset >= lowestCost) break;
@@ -130,22 +93,33 @@ function findCheapestPlacement(
       lowestCost = cost;
     }
   }
-  return cheapest;
+  return { placement: cheapest, cost: lowestCost };
 }
 
 /**
  * Positions labels so that none overlaps another label, a port or the edge, and few cover `path`.
- * Each label takes its cheapest free position in turn. One with no free position is omitted.
+ * Each label takes its cheapest free position in turn, and the costliest goes first in the next
+ * attempt. A label that finds no free position in the best attempt is omitted.
  */
 export function placeLabels(labels: Label[], path: Point[]): PlacedLabel[] {
   const ports = labels.map(({ port }) => port);
-  const placements = new Map<Label, PlacedLabel>();
-  for (let pass = 0; pass < PASS_COUNT; pass++) {
-    for (const label of labels) {
-      placements.delete(label);
-      const cheapest = findCheapestPlacement(label, [...placements.values()], ports, path);
-      if (cheapest) placements.set(label, cheapest);
+  const orderedLabels = [...labels];
+  let bestPlacements: PlacedLabel[] = [];
+  let lowestTotalCost = Infinity;
+  for (let attempt = 0; attempt < ATTEMPT_COUNT; attempt++) {
+    const placements: PlacedLabel[] = [];
+    const costs: number[] = [];
+    for (const label of orderedLabels) {
+      const { placement, cost } = findCheapestPlacement(label, placements, ports, path);
+      if (placement) placements.push(placement);
+      costs.push(cost);
     }
+    const totalCost = costs.reduce((sum, cost) => sum + cost, 0);
+    if (totalCost < lowestTotalCost) {
+      bestPlacements = placements;
+      lowestTotalCost = totalCost;
+    }
+    orderedLabels.unshift(...orderedLabels.splice(costs.indexOf(Math.max(...costs)), 1));
   }
-  return [...placements.values()];
+  return bestPlacements;
 }

@@ -2,7 +2,7 @@ import type { Coordinates } from '@fairlead/domain/common/coordinates';
 import { getLongitudeSpan } from '@fairlead/domain/routes/longitudeSpan';
 import { geoMercator, type GeoProjection } from 'd3-geo';
 import { sampleArc } from '../geography';
-import type { Point } from './labelLayout';
+import type { Point } from './labelCandidates';
 import { MAP_HEIGHT, MAP_WIDTH } from './mapStyle';
 
 const PADDING = { x: 36, y: 28 };

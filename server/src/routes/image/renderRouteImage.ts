@@ -3,6 +3,7 @@ import type { PortMarker } from '@fairlead/domain/routes/rotation';
 import { renderAsync } from '@resvg/resvg-js';
 import { geoGraticule, geoPath, type GeoProjection } from 'd3-geo';
 import { getLand, toPosition } from '../geography';
+import type { PlacedLabel, Point } from './labelCandidates';
 import {
   escapeXml,
   FONT_OPTIONS,
@@ -10,7 +11,7 @@ import {
   LABEL_FONT_SIZE,
   measureLabelWidth,
 } from './labelFont';
-import { placeLabels, type PlacedLabel, type Point } from './labelLayout';
+import { placeLabels } from './labelLayout';
 import {
   MAP_HEIGHT,
   MAP_WIDTH,
