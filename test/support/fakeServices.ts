@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { ApiError } from '../../src/services/apiClient';
+import { createFakePushServices } from './fakePushServices';
 
 /** Thrown by an API handler to make the call fail. */
 export class FakeApiFailure extends Error {
@@ -46,6 +47,12 @@ export function createFakeServices(apiHandlers = {}, overrides = {}) {
     network: { isOnline: jest.fn(async () => true), onReconnect: jest.fn(() => () => {}) },
     recordStorage: createMemoryStorage(),
     responseCache: createMemoryStorage(),
+    imageCache: {
+      findStoredUri: jest.fn(async () => undefined),
+      loadUri: jest.fn(async (url) => `file://${url}`),
+      removeAllExcept: jest.fn(async () => {}),
+      clear: jest.fn(async () => {}),
+    },
     sharing: {
       shareText: jest.fn(async () => 'shared'),
       shareFile: jest.fn(),
@@ -56,7 +63,14 @@ export function createFakeServices(apiHandlers = {}, overrides = {}) {
       openSystemSettings: jest.fn(),
       copyText: jest.fn(async () => true),
     },
+    geolocation: {
+      getPermission: jest.fn(async () => 'prompt'),
+      requestPermission: jest.fn(async () => {}),
+      getPosition: jest.fn(),
+    },
+    crashReporter: { setDeviceId: jest.fn(), reportError: jest.fn() },
     createId: randomUUID,
+    ...createFakePushServices(),
     ...overrides,
   };
 }

@@ -9,6 +9,14 @@ jest.mock(
 );
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('react-native-maps', () => ({
+  __esModule: true,
+  default: 'MapView',
+  Marker: 'Marker',
+  Polyline: 'Polyline',
+  PROVIDER_GOOGLE: 'google',
+}));
+jest.mock('react-native-webview', () => require('./fakeWebView'));
 // React Native warns about this deprecated module each time the drawer library is imported.
 Object.defineProperty(require('react-native'), 'InteractionManager', {
   value: require('react-native/Libraries/Interaction/InteractionManager').default,

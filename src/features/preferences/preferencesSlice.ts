@@ -55,7 +55,8 @@ export const preferencesModule: StoreModule = {
     mapApp: { schema: mapAppSchema },
     deviceId: { schema: z.string().uuid() },
   },
-  initialize(dispatch, getState, { createId }) {
+  initialize(dispatch, getState, { createId, crashReporter }) {
     if (!selectDeviceId(getState())) dispatch(updatePreferences({ deviceId: createId() }));
+    crashReporter.setDeviceId(selectDeviceId(getState()));
   },
 };

@@ -1,14 +1,16 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createDrawerNavigator } from '@react-navigation/drawer';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Suspense, type ReactElement } from 'react';
-import { LoadingState } from '../../components/EmptyState';
+import { useEffect, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { AREAS, type Area } from './areas';
 import { DrawerMenu } from './DrawerMenu';
 import { TABS_ROUTE } from './linking';
+import { ScreenBoundary } from './ScreenBoundary';
 import { TabBar } from './TabBar';
 
 const DRAWER_WIDTH = 272;
+const PRELOAD_DELAY_MS = 500;
 
 const Drawer = createDrawerNavigator();
 const Tabs = createBottomTabNavigator();
@@ -18,7 +20,7 @@ function AreaStack({ area }: { area: Area }): ReactElement {
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false, title: area.title }}
-      screenLayout={({ children }) => <Suspense fallback={<LoadingState />}>{children}</Suspense>}
+      screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
     >
       {area.screens.map(({ name, component }) => (
         <Stack.Screen key={name} name={name} component={component as () => ReactElement} />
@@ -44,7 +46,20 @@ function AreaTabs(): ReactElement {
   );
 }
 
+/** The PWA fetches the other screens once the first is drawn, so that they open without a wait. */
+function usePreloadedScreens(): void {
+  useEffect(() => {
+    if (Platform.OS !== 'web') return;
+    const screens = AREAS.flatMap((area) => area.screens);
+    const preloadScreens = (): void =>
+      void Promise.allSettled(screens.map(async ({ preload }) => preload?.()));
+    const timer = setTimeout(preloadScreens, PRELOAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+}
+
 export function AppNavigator(): ReactElement {
+  usePreloadedScreens();
   return (
     <Drawer.Navigator
       drawerContent={(drawerProps) => <DrawerMenu {...drawerProps} />}

@@ -50,3 +50,7 @@ export async function deleteAllLocalData(page: Page) {
 export function readClipboard(page: Page) {
   return page.evaluate(() => navigator.clipboard.readText());
 }
+
+export function readDeviceId(page: Page) {
+  return page.evaluate(() => JSON.parse(localStorage.getItem('preferences/deviceId')).value);
+}
