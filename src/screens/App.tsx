@@ -4,10 +4,12 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { Provider } from 'react-redux';
 import { ToastHost } from '../components/ToastHost';
 import { PreferencesProvider } from '../features/preferences/PreferencesProvider';
+import { PortalCookieCleaner } from '../features/quotation/PortalCookieCleaner';
 import type { Services } from '../services/services';
 import type { AppStore } from '../store/createStore';
 import { ServicesContext } from '../store/hooks';
 import { useAppFonts } from '../theme/useAppFonts';
+import { AppEffects } from './effects/AppEffects';
 import { AppNavigator } from './navigation/AppNavigator';
 import { NavigationRoot } from './navigation/NavigationRoot';
 
@@ -30,7 +32,9 @@ export function App({ store, services }: AppProps): ReactElement | null {
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <NavigationRoot>
               <AppNavigator />
+              <AppEffects />
             </NavigationRoot>
+            <PortalCookieCleaner />
             <ToastHost />
           </SafeAreaProvider>
         </PreferencesProvider>

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { ScrollPage } from '../components/Page';
 import { SectionTitle } from '../components/SectionTitle';
+import { NotificationSettings } from '../features/notifications/NotificationSettings';
+import { MapAppSetting } from '../features/offices/MapAppSetting';
 import { DeleteLocalData } from '../features/settings/DeleteLocalData';
 import { DisplaySettings } from '../features/settings/DisplaySettings';
 import { Screen } from './navigation/Screen';
@@ -11,6 +13,10 @@ export default function SettingsScreen(): ReactElement {
       <ScrollPage>
         <SectionTitle title="Display" />
         <DisplaySettings />
+        <SectionTitle title="Notifications" />
+        <NotificationSettings />
+        <SectionTitle title="Maps" />
+        <MapAppSetting />
         <SectionTitle title="Your data" />
         <DeleteLocalData />
       </ScrollPage>

@@ -60,14 +60,19 @@ function applyResult<Data>(
   };
 }
 
-/** Shows the stored copy at once, then refreshes it. */
-export function runQuery<Data>(query: Query<Data>): AppThunk<Promise<ApiResult<Data>>> {
+/**
+ * Shows the stored copy at once, then refreshes it. Pass `requestNumber` only when `query.send`
+ * replays the answer of an earlier request, so that it cannot replace a newer answer.
+ */
+export function runQuery<Data>(
+  query: Query<Data>,
+  requestNumber = ++requestCount,
+): AppThunk<Promise<ApiResult<Data>>> {
   return async (dispatch, getState, { api }) => {
-    const requestNumber = ++requestCount;
-    const { firstRequest = requestNumber } = selectQueryEntry(getState(), query.key);
-    dispatch(
-      updateEntry({ key: query.key, changes: { firstRequest, latestRequest: requestNumber } }),
-    );
+    const entry = selectQueryEntry(getState(), query.key);
+    const firstRequest = Math.min(requestNumber, entry.firstRequest ?? requestNumber);
+    const latestRequest = Math.max(requestNumber, entry.latestRequest);
+    dispatch(updateEntry({ key: query.key, changes: { firstRequest, latestRequest } }));
     const pendingResult = query.send(api);
     if (query.storedFormat) await dispatch(loadStoredCopy(query.key, query.storedFormat));
     const result = await pendingResult;

@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { test as baseTest, expect } from '@playwright/test';
+import { seedDemoCarrier } from '../../dev/demo/demoCarrier';
 import { FEATURE_ROUTERS } from '../../server/src/featureRouters';
 import { createTestDatabase, type TestDatabase } from '../support/testDatabase';
 import { startTestServer, type TestServer } from '../support/testServer';
@@ -13,6 +14,7 @@ export const test = baseTest.extend<object, { database: TestDatabase; server: Te
     // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured parameter.
     async ({}, provide) => {
       const database = await createTestDatabase();
+      await seedDemoCarrier(database.db, new Date());
       await provide(database);
       await database.drop();
     },

@@ -6,7 +6,7 @@ export type ScreenParams = {
   Trace: undefined;
   TraceDetail: { reference: string; refType: ReferenceType; shipmentId?: string };
   FreeTime: { shipmentId: string; containerNumber: string };
-  Schedule: { from?: string; to?: string } | undefined;
+  Schedule: undefined;
   ScheduleResults: { from: string; to: string; mode?: string; start?: string; weeks?: string };
   Quotation: { from?: string; to?: string; readyDate?: string } | undefined;
   News: undefined;
@@ -14,7 +14,7 @@ export type ScreenParams = {
   Services: undefined;
   RouteDetail: { routeId: string };
   Tariffs: undefined;
-  TariffList: { kind: string };
+  TariffList: { kind: string; country?: string };
   ExchangeRate: undefined;
   Offices: undefined;
   OfficeDetail: { officeId: string; reference?: string };
