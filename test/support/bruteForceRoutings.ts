@@ -3,15 +3,32 @@ import moment from 'moment-timezone';
 
 const MAX_VESSEL_LEGS = 4;
 
-function listInlandTrips({ links, locations }, fromCode, toCode, nearMs) {
+const departuresByTime = new Map();
+
+/** The given local time on each day from February to May 2027. */
+function listDailyDepartures(localTime: string, timeZone: string) {
+  const key = `${localTime} ${timeZone}`;
+  if (!departuresByTime.has(key)) {
+    const departures = Array.from({ length: 120 }, (_, dayCount) => {
+      const time = moment.tz(`2027-02-01T${localTime}`, timeZone).add(dayCount, 'days');
+      return { weekday: time.isoWeekday(), departureMs: time.valueOf() };
+    });
+    departuresByTime.set(key, departures);
+  }
+  return departuresByTime.get(key);
+}
+
+function listInlandTrips({ links, locations }, fromCode, toCode) {
   const { timeZone } = locations.find(({ code }) => code === fromCode);
   return links
     .filter((link) => link.fromCode === fromCode && link.toCode === toCode)
     .flatMap(({ weekdays, departureTime, durationHours }) =>
-      Array.from({ length: 31 }, (_, index) => moment.utc(nearMs + (index - 15) * DAY_MS))
-        .filter((date) => weekdays.includes(date.isoWeekday()))
-        .map((date) => +moment.tz(`${date.format('YYYY-MM-DD')}T${departureTime}`, timeZone))
-        .map((departureMs) => ({ departureMs, arrivalMs: departureMs + durationHours * HOUR_MS })),
+      listDailyDepartures(departureTime, timeZone)
+        .filter(({ weekday }) => weekdays.includes(weekday))
+        .map(({ departureMs }) => ({
+          departureMs,
+          arrivalMs: departureMs + durationHours * HOUR_MS,
+        })),
     );
 }
 
@@ -28,7 +45,7 @@ export function listAllRoutings(rows, from: string, to: string) {
     if (portCode === from) return +plannedDeparture;
     const cutOffHours = getRule(portCode)?.gateInCutOffHours ?? getConnectionHours(portCode);
     const cutOffMs = plannedDeparture - cutOffHours * HOUR_MS;
-    const trips = listInlandTrips(rows, from, portCode, cutOffMs);
+    const trips = listInlandTrips(rows, from, portCode);
     return Math.max(
       ...trips.filter((trip) => trip.arrivalMs <= cutOffMs).map((trip) => trip.departureMs),
     );
@@ -37,7 +54,7 @@ export function listAllRoutings(rows, from: string, to: string) {
   function getArrivalMs(call) {
     if (call.portCode === to) return +call.plannedArrival;
     const readyMs = getReadyMs(call);
-    const trips = listInlandTrips(rows, call.portCode, to, readyMs);
+    const trips = listInlandTrips(rows, call.portCode, to);
     return Math.min(
       ...trips.filter((trip) => trip.departureMs >= readyMs).map((trip) => trip.arrivalMs),
     );
