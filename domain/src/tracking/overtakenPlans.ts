@@ -73,17 +73,20 @@ function isIntermediateCall(call: TrackingEvent, events: TrackingEvent[]): boole
 
 /** True when the same vessel loads or discharges the container in another port instead. */
 function isDiverted(plan: TrackingEvent, events: TrackingEvent[]): boolean {
-  return events.some((other) => {
-    const isAlternative =
+  const isEndOfLeg = !isIntermediateCall(plan, events);
+  const overridesPlan = (other: TrackingEvent): boolean => {
+    // An arrival without a discharge may be an intermediate call.
+    if (isActual(other) && isInbound(other)) return other.code === 'DISC';
+    return isEndOfLeg && (isActual(other) || compareByRecency(other, plan) > 0);
+  };
+  return events.some(
+    (other) =>
       isOutbound(other) === isOutbound(plan) &&
       isSameVessel(other, plan) &&
       !isSameLocation(other, plan) &&
-      !isIntermediateCall(other, events);
-    if (!isAlternative) return false;
-    if (isActual(other) && isInbound(other)) return other.code === 'DISC';
-    if (isIntermediateCall(plan, events)) return false;
-    return isActual(other) || compareByRecency(other, plan) > 0;
-  });
+      overridesPlan(other) &&
+      !isIntermediateCall(other, events),
+  );
 }
 
 /** The plans that depended on one of the `diverted` arrivals. */

@@ -40,12 +40,10 @@ function* generateEventRows(events: FeedEvent[], receivedAt: Date): Generator<Ev
     const reportedAt = new Date(
       Math.min(receivedAt.getTime(), createdAt ? Date.parse(createdAt) : Infinity),
     );
-    for (const link of links) {
-      const content = JSON.stringify({ ...link, ...details });
+    for (const { containerNumber, documents } of links) {
+      const content = JSON.stringify({ containerNumber, documents, ...details });
       const digest = computeDigest(content);
-      const keys = link.containerNumber
-        ? [createReferenceKey('CONTAINER', link.containerNumber)]
-        : link.documents;
+      const keys = containerNumber ? [createReferenceKey('CONTAINER', containerNumber)] : documents;
       for (const referenceKey of keys)
         yield { position, referenceKey, digest, content, reportedAt };
     }

@@ -11,14 +11,11 @@ const MAX_WARNINGS = 20;
 /** Payloads wait here, where they hold none of the connections that traces need. */
 const enqueueImport = pLimit(1);
 
-function listReferenceKeys(events: FeedEvent[]): ReferenceKey[] {
-  return events
-    .flatMap(({ links }) => links)
-    .flatMap(({ containerNumber, documents }) =>
-      containerNumber
-        ? [createReferenceKey('CONTAINER', containerNumber), ...documents]
-        : documents,
-    );
+function* listReferenceKeys(events: FeedEvent[]): Generator<ReferenceKey> {
+  for (const { containerNumber, documents } of events.flatMap(({ links }) => links)) {
+    if (containerNumber) yield createReferenceKey('CONTAINER', containerNumber);
+    yield* documents;
+  }
 }
 
 function buildReport(

@@ -1,33 +1,17 @@
 import { z } from 'zod';
-import {
-  createTolerantObjectSchema,
-  timestampSchema,
-  upperCaseCodeSchema,
-} from '../../imports/tolerantSchemas';
-
-const MAX_REFERENCES_PER_EVENT = 25_000;
+import { createNormalizer, upperCaseCodeSchema } from '../../imports/tolerantSchemas';
 
 const textSchema = z.string().optional();
 const codeSchema = upperCaseCodeSchema.optional();
 
-/** Feeds converted from XML give a single reference in place of a list of one. */
-function createReferenceListSchema<Item>(
-  itemSchema: z.ZodType<Item, z.ZodTypeDef, unknown>,
-): z.ZodType<Item[], z.ZodTypeDef, unknown> {
-  return z.preprocess(
-    (items) => [items].flat().filter(Boolean),
-    z.array(itemSchema).max(MAX_REFERENCES_PER_EVENT),
-  );
-}
-
-const locationSchema = createTolerantObjectSchema({
+const locationSchema = z.object({
   UNLocationCode: codeSchema,
   locationName: textSchema,
   facilityTypeCode: codeSchema,
-  address: createTolerantObjectSchema({ city: textSchema }).optional().catch(undefined),
+  address: z.object({ city: textSchema }).optional(),
 });
 
-const transportCallSchema = createTolerantObjectSchema({
+const transportCallSchema = z.object({
   UNLocationCode: codeSchema,
   facilityTypeCode: codeSchema,
   modeOfTransport: codeSchema,
@@ -35,19 +19,21 @@ const transportCallSchema = createTolerantObjectSchema({
   importVoyageNumber: textSchema,
   carrierVoyageNumber: textSchema,
   location: locationSchema.optional(),
-  vessel: createTolerantObjectSchema({
-    vesselIMONumber: textSchema,
-    vesselName: textSchema,
-  }).optional(),
+  vessel: z
+    .object({
+      vesselIMONumber: textSchema,
+      vesselName: textSchema,
+    })
+    .optional(),
 });
 
 /** The part of a DCSA Track & Trace 2.2 event that Fairlead uses. */
-export const dcsaEventSchema = createTolerantObjectSchema({
+const dcsaEventSchema = z.object({
   eventClassifierCode: upperCaseCodeSchema.pipe(
     z.enum(['ACT', 'EST', 'PLN'], { message: 'Expected ACT, EST or PLN' }),
   ),
-  eventDateTime: timestampSchema,
-  eventCreatedDateTime: timestampSchema.optional().catch(undefined),
+  eventDateTime: z.string(),
+  eventCreatedDateTime: textSchema,
   equipmentEventTypeCode: codeSchema,
   transportEventTypeCode: codeSchema,
   shipmentEventTypeCode: codeSchema,
@@ -60,14 +46,18 @@ export const dcsaEventSchema = createTolerantObjectSchema({
   documentID: textSchema,
   eventLocation: locationSchema.optional(),
   transportCall: transportCallSchema.optional(),
-  documentReferences: createReferenceListSchema(
-    createTolerantObjectSchema({
-      documentReferenceType: codeSchema,
-      documentReferenceValue: textSchema,
-    }),
-  ),
-  references: createReferenceListSchema(
-    createTolerantObjectSchema({ referenceType: codeSchema, referenceValue: textSchema }),
-  ),
+  documentReferences: z
+    .array(z.object({ documentReferenceType: codeSchema, documentReferenceValue: textSchema }))
+    .optional(),
+  references: z
+    .array(z.object({ referenceType: codeSchema, referenceValue: textSchema }))
+    .optional(),
 });
 export type DcsaEvent = z.infer<typeof dcsaEventSchema>;
+
+const normalizeEvent = createNormalizer(dcsaEventSchema);
+
+/** The schema has no preprocess or transform step, since each costs kilobytes of memory per event. */
+export function parseDcsaEvent(item: unknown): z.SafeParseReturnType<unknown, DcsaEvent> {
+  return dcsaEventSchema.safeParse(normalizeEvent(item));
+}

@@ -36,6 +36,12 @@ function readFacilityType(event: DcsaEvent, code: string): string | undefined {
   return statedType ?? (DOOR_CODES.includes(code) && !mayBeEmptyReturn ? 'CLOC' : undefined);
 }
 
+/** "GDYNIA" becomes "Gdynia". A name in mixed case is left as it is. */
+function normalizeLetterCase(name: string): string {
+  if (name !== name.toUpperCase()) return name;
+  return name.replace(/(?<=\p{L})\p{L}+/gu, (letters) => letters.toLowerCase());
+}
+
 function readLocation(
   event: DcsaEvent,
   code: string,
@@ -55,7 +61,8 @@ function readLocation(
     ? undefined
     : (eventLocation?.locationName ?? callLocation?.locationName);
   const city = eventLocation?.address?.city ?? callLocation?.address?.city;
-  return { locode, locationName: city ?? siteName, facilityType };
+  const name = city ?? siteName;
+  return { locode, locationName: name && normalizeLetterCase(name), facilityType };
 }
 
 function readVessel(
@@ -81,22 +88,19 @@ function isEmptyContainer(
 }
 
 /** Everything but the event's references. `code` is its equipment, transport or shipment code. */
-export function readEventDetails(event: DcsaEvent, code: string): EventDetails {
-  const details = {
-    code,
-    classifier: event.eventClassifierCode,
-    time: event.eventDateTime,
-    isEmpty: false,
-    isTransshipment: false,
-  };
+export function readEventDetails(event: DcsaEvent, code: string, time: string): EventDetails {
+  const classifier = event.eventClassifierCode;
   if (code === event.shipmentEventTypeCode) {
-    return { ...details, documentType: event.documentTypeCode ?? 'UNSPECIFIED' };
+    const documentType = event.documentTypeCode ?? 'UNSPECIFIED';
+    return { code, classifier, time, documentType, isEmpty: false, isTransshipment: false };
   }
   const mode = readMode(event, code);
   const location = readLocation(event, code, mode);
   const isWaterborne = CARRIAGE_CODES.includes(code) && (mode === 'VESSEL' || mode === 'BARGE');
   return {
-    ...details,
+    code,
+    classifier,
+    time,
     ...location,
     ...(isWaterborne && readVessel(event, code)),
     mode,

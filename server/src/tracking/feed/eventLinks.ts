@@ -14,20 +14,21 @@ import type { DcsaEvent } from './dcsaEventSchema';
 
 const DOCUMENT_TYPES: Record<string, ReferenceType> = { BKG: 'BOOKING', TRD: 'BL' };
 
-/** As a document number, a placeholder would join the shipments of unrelated customers. */
-const PLACEHOLDER_PATTERN = /^(0+|X+|UNKNOWN|UNDEFINED|PENDING|NOTAVAILABLE|STRING)$/;
+/** Taken as a reference, a placeholder would join the shipments of unrelated customers. */
+const PLACEHOLDER_PATTERN =
+  /^(0+|X+|(XXXX|TB[AN]U)0+|UNKNOWN|UNDEFINED|PENDING|NOTAVAILABLE|STRING)$/;
 
 export type EventLink = Pick<EventContent, 'containerNumber' | 'documents'>;
 
 /** A wrong check digit is kept: such containers exist, and their documents should list them. */
-function readContainerNumbers({ equipmentReference, references }: DcsaEvent): string[] {
+function readContainerNumbers({ equipmentReference, references = [] }: DcsaEvent): string[] {
   const values = equipmentReference
     ? [equipmentReference]
     : references.flatMap(({ referenceType, referenceValue = '' }) =>
         referenceType === 'EQ' ? referenceValue : [],
       );
   return [...new Set(values.map(normalizeReference))].filter(
-    (value) => detectReferenceType(value) === 'CONTAINER',
+    (value) => detectReferenceType(value) === 'CONTAINER' && !PLACEHOLDER_PATTERN.test(value),
   );
 }
 
@@ -40,7 +41,7 @@ function readDocumentKey(typeCode = '', value = ''): ReferenceKey | undefined {
 }
 
 function readDocuments({
-  documentReferences,
+  documentReferences = [],
   documentTypeCode,
   documentID,
 }: DcsaEvent): ReferenceKey[] {

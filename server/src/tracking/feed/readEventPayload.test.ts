@@ -59,6 +59,7 @@ describe('a bad event is skipped with its cause', () => {
     [{ eventClassifierCode: 'REQ' }, 'invalid', 'ACT, EST or PLN'],
     [{ equipmentEventTypeCode: 'CUSR' }, 'unsupported', 'CUSR'],
     [{ equipmentReference: 'TBA' }, 'unplaced', 'equipmentReference'],
+    [{ equipmentReference: 'XXXX0000000' }, 'unplaced', 'equipmentReference'],
   ])('%j', async (fields, outcome, cause) => {
     const { skippedEvents } = await readPayload([LOAD, { ...LOAD, ...fields }]);
 
@@ -150,4 +151,13 @@ test("a gate event does not take the booked vessel's mode", async () => {
   const { details } = await readEvent(events.gateOut('DEHAM', TIME, { mode: 'VESSEL' }));
 
   expect([details.mode, details.vesselName]).toEqual([undefined, undefined]);
+});
+
+test.each([
+  ['PUERTO LIMÓN', 'Puerto Limón'],
+  ['Eurogate CT', 'Eurogate CT'],
+])('the location name %s reads %s', async (locationName, expected) => {
+  const { details } = await readEvent(events.load('CRLIO', TIME, { locationName }));
+
+  expect(details.locationName).toBe(expected);
 });

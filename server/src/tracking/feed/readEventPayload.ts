@@ -3,12 +3,17 @@ import { isActual, MOVEMENT_CODES } from '@fairlead/domain/tracking/trackingEven
 import { z } from 'zod';
 import { InvalidPayloadError } from '../../imports/importer';
 import { parseJsonPayload } from '../../imports/payload';
-import { createTolerantObjectSchema } from '../../imports/tolerantSchemas';
-import { dcsaEventSchema } from './dcsaEventSchema';
+import {
+  createTolerantObjectSchema,
+  parseTimestamp,
+  TIMESTAMP_MESSAGE,
+} from '../../imports/tolerantSchemas';
+import { parseDcsaEvent } from './dcsaEventSchema';
 import { readEventDetails, type EventDetails } from './eventDetails';
 import { readEventLinks, type EventLink } from './eventLinks';
 
 const MAX_EVENTS_PER_PAYLOAD = 200_000;
+const MAX_DOCUMENTS_PER_CONTAINER = 200;
 const EVENTS_PER_YIELD = 100;
 const EQUIPMENT_AND_TRANSPORT_CODES = [...MOVEMENT_CODES, 'INSP', 'RSEA', 'RMVD'];
 
@@ -43,13 +48,15 @@ function parseEventList(text: string): unknown[] {
 }
 
 function readEvent(item: unknown, position: number): FeedEvent | SkippedEvent {
-  const { data: event, error } = dcsaEventSchema.safeParse(item);
+  const { data: event, error } = parseDcsaEvent(item);
   if (error) {
     const [reason = ''] = error.issues.map(
       ({ path, message }) => `${path.join('.') || 'event'}: ${message}`,
     );
     return { position, outcome: 'invalid', reason };
   }
+  const time = parseTimestamp(event.eventDateTime);
+  if (!time) return { position, outcome: 'invalid', reason: `eventDateTime: ${TIMESTAMP_MESSAGE}` };
   const code =
     event.equipmentEventTypeCode ?? event.transportEventTypeCode ?? event.shipmentEventTypeCode;
   if (!code) {
@@ -64,14 +71,18 @@ function readEvent(item: unknown, position: number): FeedEvent | SkippedEvent {
       reason: `Track & Trace 2.2 has no event type ${code}`,
     };
   }
-  const details = readEventDetails(event, code);
+  const details = readEventDetails(event, code, time);
   const links = readEventLinks(event);
+  if (links.some(({ documents }) => documents.length > MAX_DOCUMENTS_PER_CONTAINER)) {
+    const reason = `documentReferences: Expected at most ${MAX_DOCUMENTS_PER_CONTAINER} for one container`;
+    return { position, outcome: 'invalid', reason };
+  }
   // Linked by document, one container's gate-out would deliver all of its siblings.
   if (event.equipmentEventTypeCode && isActual(details) && !links[0]?.containerNumber) {
     const reason = 'equipmentReference: Expected a container number of 4 letters and 7 digits';
     return { position, outcome: 'unplaced', reason };
   }
-  return { position, details, links, createdAt: event.eventCreatedDateTime };
+  return { position, details, links, createdAt: parseTimestamp(event.eventCreatedDateTime ?? '') };
 }
 
 /** The link for events without references: the payload's container, if it names exactly one. */

@@ -34,8 +34,8 @@ async function saveShipments(
   );
   const rows = derived.flatMap(({ referenceKey, journey, shipment }) =>
     assignIdentities(identitiesByKey.get(referenceKey) ?? [], journey).map((identity) => ({
-      ...identity,
       referenceKey,
+      ...identity,
       locationRevision,
       responseBody: JSON.stringify(localizeShipment({ id: identity.id, ...shipment }, locations)),
     })),
@@ -46,7 +46,7 @@ async function saveShipments(
 /** Derives again each shipment that the events stored under `touchedKeys` can affect. */
 export async function rebuildShipments(
   transaction: Queryable,
-  touchedKeys: ReferenceKey[],
+  touchedKeys: Iterable<ReferenceKey>,
 ): Promise<void> {
   const locationRevision = await getLocationRevision(transaction);
   const pendingKeys = new Set(touchedKeys);
