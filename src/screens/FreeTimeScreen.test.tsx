@@ -63,3 +63,19 @@ test('a pick-up date in the past is priced as today', async () => {
 
   expect(screen.getAllByText('2 × EUR 45.00')).toHaveLength(2);
 });
+
+test('a gate-out with no reported discharge says that the start is an estimate', async () => {
+  await renderFreeTime({
+    availableAt: createEventTime(-12),
+    isForecast: true,
+    gateOutAt: createEventTime(-2),
+  });
+
+  expect(screen.getByText(/^No discharge was reported/)).toBeOnTheScreen();
+});
+
+test('the what-if total names a clock that has no tariff', async () => {
+  await renderFreeTime({ availableAt: createEventTime(-1) });
+
+  expect(screen.getByText(/^Detention is not included/)).toBeOnTheScreen();
+});

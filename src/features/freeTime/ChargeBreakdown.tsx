@@ -1,6 +1,7 @@
 import type { Clock } from '@fairlead/domain/freeTime/clocks';
 import { formatDayRange } from '@fairlead/domain/tariffs/tariff';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { RADIUS, SPACING } from '../../theme/tokens';
@@ -42,14 +43,14 @@ function BreakdownRow({ label, formula, value }: BreakdownRowProps): ReactElemen
   const styles = useStyles();
   return (
     <Row style={styles.row}>
-      <Row fill wrap style={styles.description}>
+      <View style={styles.description}>
         <Text variant="detail">{label}</Text>
         {formula !== undefined && (
           <Text variant="detail" color="muted">
             {formula}
           </Text>
         )}
-      </Row>
+      </View>
       <Text variant="detail">{value}</Text>
     </Row>
   );
@@ -58,5 +59,5 @@ function BreakdownRow({ label, formula, value }: BreakdownRowProps): ReactElemen
 const useStyles = createStylesHook((theme) => ({
   panel: { padding: SPACING.md, borderRadius: RADIUS.control, backgroundColor: theme.field },
   row: { alignItems: 'flex-start' },
-  description: { rowGap: 0 },
+  description: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
 }));

@@ -60,6 +60,7 @@ function Countdown({ clock, daysLeft }: { clock: Clock; daysLeft: number }): Rea
 export function ClockCard({ clock, onAddToCalendar }: ClockCardProps): ReactElement {
   const { formatDate } = useDateFormatter();
   const { kind, status, daysLeft, startDate, stopDate, lastFreeDay, tariff } = clock;
+  const hasFreeTimeLeft = daysLeft === undefined ? status === 'FORECAST' : daysLeft >= 0;
   return (
     <Card>
       <Row spread wrap>
@@ -101,13 +102,15 @@ export function ClockCard({ clock, onAddToCalendar }: ClockCardProps): ReactElem
               value={`${formatMoney(tier.amount, tariff.currency)} a day`}
             />
           ))}
-          <Button
-            variant="tinted"
-            icon="calendar-outline"
-            label="Add last free day to calendar"
-            onPress={onAddToCalendar}
-          />
         </>
+      )}
+      {hasFreeTimeLeft && (
+        <Button
+          variant="tinted"
+          icon="calendar-outline"
+          label="Add last free day to calendar"
+          onPress={onAddToCalendar}
+        />
       )}
     </Card>
   );

@@ -5,6 +5,7 @@ import { CLOCK_LABELS } from '@fairlead/domain/tariffs/tariff';
 import type { ReactElement } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { Column } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
 import { ScrollPage } from '../../components/Page';
 import { LastUpdated, QueryFallback, StaleDataNotice } from '../../components/QueryStates';
 import { SectionTitle } from '../../components/SectionTitle';
@@ -20,6 +21,8 @@ import { WhatIfCard } from './WhatIfCard';
 
 const NO_ESTIMATE_MESSAGE =
   'There is no free time estimate for this container. Ask your local office for its last free day.';
+
+const ESTIMATED_START_MESSAGE = 'No discharge was reported, so the days count from the ETA.';
 
 interface FreeTimePageProps {
   shipmentId: string;
@@ -65,6 +68,9 @@ export function FreeTimePage({
       </Column>
       {context && dates && clocks[0] ? (
         <>
+          {dates.isForecast && clocks[0].status !== 'FORECAST' && (
+            <Notice tone="warning" icon="alert-circle-outline" message={ESTIMATED_START_MESSAGE} />
+          )}
           {[...clocks].reverse().map((clock) => (
             <ClockCard
               key={clock.kind}

@@ -19,8 +19,19 @@ export function AmountConverter({
   onChangeAmountText,
 }: AmountConverterProps): ReactElement {
   const parsed = amountText.trim() ? parseAmount(amountText, from) : undefined;
+  // The result is above the field, where the keyboard cannot cover it.
   return (
     <>
+      <Text role="status" aria-live="polite" variant="input" color="muted">
+        {parsed?.amount === undefined ? (
+          'Convert an amount'
+        ) : (
+          <>
+            {formatMoney(parsed.amount, from)} ={' '}
+            <Text variant="heading">{formatMoney(convertAmount(parsed.amount, rate, to), to)}</Text>
+          </>
+        )}
+      </Text>
       <TextField
         label={`Amount in ${from}`}
         placeholder="0"
@@ -32,12 +43,6 @@ export function AmountConverter({
         error={parsed?.error}
         onChangeText={onChangeAmountText}
       />
-      {parsed?.amount !== undefined && (
-        <Text role="status" aria-live="polite" color="muted">
-          {formatMoney(parsed.amount, from)} ={' '}
-          <Text variant="heading">{formatMoney(convertAmount(parsed.amount, rate, to), to)}</Text>
-        </Text>
-      )}
     </>
   );
 }

@@ -6,7 +6,6 @@ import { Pill } from '../../components/Pill';
 import { Text } from '../../components/Text';
 import { ValueRow } from '../../components/ValueRow';
 import { useDateFormatter } from '../../utils/dateFormat';
-import { joinDetails } from '../shipments/shipmentText';
 import {
   formatContainerType,
   formatPrice,
@@ -29,11 +28,18 @@ function PriceSection({ priceList, isAnnounced }: PriceSectionProps): ReactEleme
   return (
     <>
       <Divider />
-      <Row wrap>
+      <Row>
+        <Column fill>
+          {!isUnitInRows && (
+            <Text variant="detail" weight="medium">
+              {unit}
+            </Text>
+          )}
+          <Text variant="caption" color="muted">
+            {validity}
+          </Text>
+        </Column>
         {isAnnounced && <Pill label="Announced" tone="info" />}
-        <Text variant="caption" color="muted">
-          {joinDetails(isUnitInRows ? undefined : unit, validity)}
-        </Text>
       </Row>
       {firstTariff.clock ? (
         <TierTable priceList={priceList} rules={firstTariff.clock} />

@@ -25,7 +25,7 @@ export function TariffFilterCard({ list }: { list: TariffList }): ReactElement |
       {trades.length > 0 && (
         <SelectField
           label="Trade"
-          icon="git-compare-outline"
+          icon="boat-outline"
           options={[ALL_TRADES_OPTION, ...trades.map((name) => ({ value: name, label: name }))]}
           value={trade ?? ALL_TRADES_OPTION.value}
           onChange={(name) => updateFilters({ trade: name || undefined })}

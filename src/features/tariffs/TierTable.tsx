@@ -1,26 +1,31 @@
 import type { PriceList } from '@fairlead/domain/tariffs/chargeGroups';
 import { formatDayRange, type ClockRules, type Tariff } from '@fairlead/domain/tariffs/tariff';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View, type ScaledSize } from 'react-native';
 import { Text } from '../../components/Text';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../../theme/tokens';
 import { createStylesHook } from '../../theme/useTheme';
 import { formatMoney } from '../../utils/numberFormat';
 import { formatContainerType } from './tariffText';
 
-const MIN_COLUMN_WIDTH = 58;
+const ROW_HEADER_WIDTH = 80;
+const MIN_COLUMN_WIDTH = 48;
+const DIGIT_WIDTH = 8.5;
 /** Page, card and row padding on both sides. */
 const HORIZONTAL_PADDING = 2 * (SPACING.lg + SPACING.lg + SPACING.sm);
 
 interface TierRow {
   label: string;
+  isHeader?: boolean;
   isFree?: boolean;
   formatCell: (tariff: Tariff) => string;
 }
 
-function formatColumnTitle(tariff: Tariff): string {
-  return formatContainerType(tariff) ?? 'Per container';
-}
+const HEADER_ROW: TierRow = {
+  label: 'Period',
+  isHeader: true,
+  formatCell: (tariff) => formatContainerType(tariff) ?? 'Per container',
+};
 
 function createRows({ freeDays, tiers }: ClockRules): TierRow[] {
   const tierRows = tiers.map((tier, index) => ({
@@ -36,44 +41,52 @@ function createRows({ freeDays, tiers }: ClockRules): TierRow[] {
   return [{ label, isFree: true, formatCell: () => 'Free' }, ...tierRows];
 }
 
-function Table({ rows, columns }: { rows: TierRow[]; columns: Tariff[] }): ReactElement {
+/** How many columns fit on the page without breaking an amount across lines. */
+function getColumnCount(cellTexts: string[], { width, fontScale }: ScaledSize): number {
+  const tableWidth = (Math.min(width, MAX_CONTENT_WIDTH) - HORIZONTAL_PADDING) / fontScale;
+  const columnWidth = Math.max(
+    MIN_COLUMN_WIDTH,
+    ...cellTexts.map(({ length }) => length * DIGIT_WIDTH),
+  );
+  return Math.max(1, Math.floor((tableWidth - ROW_HEADER_WIDTH) / columnWidth));
+}
+
+function TableRow({ row, columns }: { row: TierRow; columns: Tariff[] }): ReactElement {
   const styles = useStyles();
+  const labelWidth = ROW_HEADER_WIDTH * useWindowDimensions().fontScale;
+  const { label, isHeader, isFree, formatCell } = row;
+  const variant = isHeader ? 'caption' : 'detail';
   return (
-    <View role="table" style={styles.table}>
-      <View role="row" style={[styles.row, styles.headerRow]}>
-        <Text role="columnheader" variant="caption" color="muted" style={styles.rowHeader}>
-          Period
+    <View role="row" style={[styles.row, isHeader ? styles.headerRow : styles.bodyRow]}>
+      <Text
+        role={isHeader ? 'columnheader' : 'rowheader'}
+        variant={variant}
+        color="muted"
+        style={[styles.rowHeader, { width: labelWidth }]}
+      >
+        {label}
+      </Text>
+      {columns.map((tariff) => (
+        <Text
+          key={tariff.id}
+          role={isHeader ? 'columnheader' : 'cell'}
+          variant={variant}
+          weight={isHeader ? 'semibold' : 'medium'}
+          color={isFree ? 'good' : 'text'}
+          style={styles.cell}
+        >
+          {formatCell(tariff)}
         </Text>
-        {columns.map((tariff) => (
-          <Text
-            key={tariff.id}
-            role="columnheader"
-            variant="caption"
-            weight="semibold"
-            style={styles.cell}
-          >
-            {formatColumnTitle(tariff)}
-          </Text>
-        ))}
-      </View>
-      {rows.map(({ label, isFree, formatCell }) => (
-        <View key={label} role="row" style={[styles.row, styles.bodyRow]}>
-          <Text role="rowheader" variant="detail" color="muted" style={styles.rowHeader}>
-            {label}
-          </Text>
-          {columns.map((tariff) => (
-            <Text
-              key={tariff.id}
-              role="cell"
-              variant="detail"
-              weight="medium"
-              color={isFree ? 'good' : 'text'}
-              style={styles.cell}
-            >
-              {formatCell(tariff)}
-            </Text>
-          ))}
-        </View>
+      ))}
+    </View>
+  );
+}
+
+function Table({ rows, columns }: { rows: TierRow[]; columns: Tariff[] }): ReactElement {
+  return (
+    <View role="table" style={useStyles().table}>
+      {[HEADER_ROW, ...rows].map((row) => (
+        <TableRow key={row.label} row={row} columns={columns} />
       ))}
     </View>
   );
@@ -87,10 +100,9 @@ export function TierTable({
   priceList: PriceList;
   rules: ClockRules;
 }): ReactElement[] {
-  const { width, fontScale } = useWindowDimensions();
-  const tableWidth = Math.min(width, MAX_CONTENT_WIDTH) - HORIZONTAL_PADDING;
-  const columnCount = Math.max(1, Math.floor(tableWidth / (MIN_COLUMN_WIDTH * fontScale)) - 1);
   const rows = createRows(rules);
+  const cellTexts = rows.flatMap(({ formatCell }) => priceList.map(formatCell));
+  const columnCount = getColumnCount(cellTexts, useWindowDimensions());
   return Array.from({ length: Math.ceil(priceList.length / columnCount) }, (_, index) => (
     <Table
       key={index}
@@ -110,6 +122,6 @@ const useStyles = createStylesHook((theme) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, padding: SPACING.sm },
   headerRow: { backgroundColor: theme.field },
   bodyRow: { borderTopWidth: 1, borderTopColor: theme.border },
-  rowHeader: { flex: 1.7 },
+  rowHeader: { maxWidth: '45%' },
   cell: { flex: 1, textAlign: 'right' },
 }));
