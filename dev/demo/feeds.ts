@@ -67,8 +67,7 @@ export async function runDemoFeeds(
   let clock = createDemoClock(seededAt);
   while (!signal.aborted) {
     try {
-      const elapsedInStepMs = (Date.now() - clock.seededAtMs) % TIME_LAPSE_STEP_MS;
-      await sleep(TIME_LAPSE_STEP_MS - elapsedInStepMs, undefined, { signal });
+      await sleep(TIME_LAPSE_STEP_MS, undefined, { signal });
       clock = await updateFeeds(db, clock, Date.now());
     } catch (error) {
       if (!signal.aborted) console.error(`The demo feed failed and will retry. ${String(error)}`);

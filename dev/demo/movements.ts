@@ -72,7 +72,8 @@ function createContainerMovements(legs: Leg[], pickUpDay?: number): Movement[] {
 }
 
 function compressIntoTimeLapse(movements: Movement[], clock: DemoClock): Movement[] {
-  const startMs = getTimeLapseStartMs(clock);
+  // The booking is one step early, so that the container can be traced from the start.
+  const startMs = getTimeLapseStartMs(clock) - TIME_LAPSE_STEP_MS;
   return movements
     .toSorted((first, second) => first.timeMs - second.timeMs)
     .map((movement, index) => ({ ...movement, timeMs: startMs + index * TIME_LAPSE_STEP_MS }));

@@ -32,7 +32,8 @@ export async function resetShipments(
   await feedEvents();
 
   await db.execute(sql`
-    update ${shipments} set id = deleted.id
+    update ${shipments}
+    set id = deleted.id, response_body = replace(response_body, shipments.id::text, deleted.id::text)
     from json_to_recordset(${JSON.stringify(deletedRows)}) as deleted(id uuid, key text)
     where reference_key = deleted.key and is_current`);
   const restoredIds = deletedRows.map(({ id }) => id);

@@ -14,10 +14,11 @@ const SEABIRDS = [
   'Shearwater', 'Guillemot', 'Cormorant', 'Pelican', 'Razorbill',
 ];
 
-/** This vessel starts a day late and loses another each minute after seeding, up to the maximum. */
+/** This vessel starts a day late and loses another in each interval, up to the maximum. */
 const DELAYED_VESSEL_NAME = 'Northern Petrel';
+const DELAY_INTERVAL_MS = 2 * MINUTE_MS;
 const MAX_DELAY_DAYS = 5;
-/** The estimates of every other vessel cycle through these delays, one a minute. */
+/** Every estimate also cycles through these delays, one a minute. */
 const ESTIMATE_REVISION_HOURS = [0, 1, 3, 2];
 
 export interface CallTime {
@@ -46,11 +47,11 @@ function getDelayMs(vesselName: string, plannedMs: number, clock: DemoClock): nu
   if (plannedMs <= clock.seededAtMs) return 0;
   // Revisions stop at the planned time, so that an actual time never changes.
   const elapsedMs = Math.min(clock.nowMs, plannedMs) - clock.seededAtMs;
-  const elapsedMinutes = Math.floor(elapsedMs / MINUTE_MS);
-  if (vesselName === DELAYED_VESSEL_NAME) {
-    return Math.min(1 + elapsedMinutes, MAX_DELAY_DAYS) * DAY_MS;
-  }
-  return ESTIMATE_REVISION_HOURS[elapsedMinutes % ESTIMATE_REVISION_HOURS.length]! * HOUR_MS;
+  const revisionIndex = Math.floor(elapsedMs / MINUTE_MS) % ESTIMATE_REVISION_HOURS.length;
+  const revisionMs = ESTIMATE_REVISION_HOURS[revisionIndex]! * HOUR_MS;
+  if (vesselName !== DELAYED_VESSEL_NAME) return revisionMs;
+  const delayDays = Math.min(1 + Math.floor(elapsedMs / DELAY_INTERVAL_MS), MAX_DELAY_DAYS);
+  return delayDays * DAY_MS + revisionMs;
 }
 
 /** The round trip that starts `weekOffset` weeks after this week's. */
