@@ -8,6 +8,7 @@ import {
 import express, { Router } from 'express';
 import { addEndpoint, parseInput } from '../../server/src/http/endpoints';
 import { HttpProblem } from '../../server/src/http/problem';
+import { FIXED_RESPONSES } from './fixedResponses';
 import traceFixture from './fixtures/trace.json';
 
 export const FIXTURE_SHIPMENT = shipmentSchema.parse(traceFixture);
@@ -28,6 +29,7 @@ export function createFixtureRouter(): Router {
     else response.status(404).end();
   });
   addEndpoint(router, traceBatchEndpoint, ({ lookups }) => lookups.map(findShipment));
+  for (const [endpoint, body] of FIXED_RESPONSES) addEndpoint(router, endpoint, () => body);
   return router.use((request) => {
     throw new HttpProblem(404, `There is no fixture for ${request.method} ${request.path}.`);
   });
