@@ -1,17 +1,23 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
+import packageJson from '../../package.json';
 import { createTestClient, TEST_FEED_SECRET } from './testServer';
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 const MAX_OUTPUT_LENGTH = 100_000;
 
-/** Unlike the tsx command, these arguments run TypeScript without a wrapper process. */
-export const TSX_ARGUMENTS = ['--import', 'tsx'];
-export const IMPORT_COMMAND_ARGUMENTS = [...TSX_ARGUMENTS, 'server/src/importMain.ts'];
+// The arguments that the npm scripts pass to node. Without npm, a signal reaches node directly.
+export const IMPORT_COMMAND_ARGUMENTS = packageJson.scripts.import.split(' ').slice(1);
+export const START_COMMAND_ARGUMENTS = packageJson.scripts.start.split(' ').slice(1);
 
 export type NodeProcess = ReturnType<typeof spawnNode>;
 export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
+
+/** The arguments of `npm start`, with a TypeScript file in place of the built server. */
+export function createSourceServerArguments(entryFile: string) {
+  return [...START_COMMAND_ARGUMENTS.slice(0, -1), '--import', 'tsx', entryFile];
+}
 
 export function spawnNode(nodeArguments: string[], environment: Record<string, string>) {
   const child = spawn(process.execPath, nodeArguments, {
