@@ -55,9 +55,8 @@ export function createNotifier(): Notifier {
     if (readPermission() !== 'granted' || !(await claimNotification(id))) return;
     const options = { body, tag: id, data: { linkPath } };
     // Chrome on Android shows notifications through a service worker only.
-    if (serviceWorker && (await serviceWorker.getRegistration())) {
-      return (await serviceWorker.ready).showNotification(title, options);
-    }
+    const registration = await serviceWorker?.getRegistration();
+    if (registration?.active) return registration.showNotification(title, options);
     const notification = new Notification(title, options);
     pageNotifications.add(notification);
     notification.onclose = () => pageNotifications.delete(notification);

@@ -48,8 +48,9 @@ test('two open tabs notify of a delay once', async ({ page, context, server }) =
 
   await feedEvents(server, [events.arrive('NLRTM', getTimeFromToday(24), { classifier: 'EST' })]);
 
-  for (const tab of [page, secondTab])
+  for (const tab of [page, secondTab]) {
     await expect(getShipmentRow(tab, booking)).toContainText('4 days later');
+  }
   await expect
     .poll(() => notifications)
     .toEqual([expect.stringContaining(`ETA 4 days later: ${booking}`)]);
