@@ -4,7 +4,7 @@ import Papa from 'papaparse';
 import type { Queryable } from '../../server/src/db/database';
 import { offices } from '../../server/src/offices/tables';
 
-/** The addresses are invented. The phone numbers are reserved for fiction or cannot be dialled. */
+/** The addresses and phone numbers are fictional. */
 const OFFICES_FILE = path.join(__dirname, 'offices.csv');
 
 /** Adds the demo offices that are missing and leaves edited ones as they are. */
@@ -15,7 +15,8 @@ export async function seedOffices(db: Queryable): Promise<void> {
       header: true,
       skipEmptyLines: true,
       dynamicTyping: { lat: true, lng: true },
-      transform: (value, column) => (column === 'hours' ? value.replaceAll('; ', '\n') : value),
+      // A semicolon marks a line break, so that each office takes one line of the file.
+      transform: (value) => value.replaceAll('; ', '\n'),
     },
   );
   await db.insert(offices).values(rows).onConflictDoNothing({ target: offices.name });

@@ -40,7 +40,7 @@ export default function OfficeDetailScreen({ route }: ScreenProps<'OfficeDetail'
 
   return (
     <Screen
-      title={office.city}
+      title="Office"
       actions={
         <IconButton
           icon="share-outline"

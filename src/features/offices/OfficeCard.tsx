@@ -5,7 +5,7 @@ import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { Pill } from '../../components/Pill';
 import { Text } from '../../components/Text';
-import { formatDistance } from './officeText';
+import { formatDistance, formatOfficeLocality } from './officeText';
 
 interface OfficeCardProps extends RankedOffice {
   onPress: () => void;
@@ -18,11 +18,14 @@ export function OfficeCard({ office, distanceKm, onPress }: OfficeCardProps): Re
         <Column fill>
           <Text variant="heading">{office.name}</Text>
           <Text variant="detail" color="muted">
-            {office.city}, {office.countryName}
+            {formatOfficeLocality(office)}
           </Text>
         </Column>
-        {distanceKm !== undefined && <Pill label={formatDistance(distanceKm)} />}
-        <Icon name="chevron-forward" size={18} color="muted" />
+        {distanceKm === undefined ? (
+          <Icon name="chevron-forward" size={18} color="muted" />
+        ) : (
+          <Pill label={formatDistance(distanceKm)} />
+        )}
       </Row>
     </Card>
   );

@@ -6,7 +6,7 @@ import { InteractiveMap } from '../../components/InteractiveMap';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { OfficeButtons } from './OfficeButtons';
-import { createEmailSubject, formatOfficeAddress } from './officeText';
+import { createEmailSubject, formatOfficeAddress, formatOfficeLocality } from './officeText';
 
 interface DetailRowProps {
   icon: IconName;
@@ -37,7 +37,7 @@ function DetailRow({ icon, label, value }: DetailRowProps): ReactElement {
 }
 
 export function OfficeDetails({ office, reference }: OfficeDetailsProps): ReactElement {
-  const { name, city, countryName, lat, lng } = office;
+  const { name, lat, lng } = office;
   return (
     <>
       <Card>
@@ -46,9 +46,7 @@ export function OfficeDetails({ office, reference }: OfficeDetailsProps): ReactE
             <Text role="heading" aria-level={2} variant="title">
               {name}
             </Text>
-            <Text color="muted">
-              {city}, {countryName}
-            </Text>
+            <Text color="muted">{formatOfficeLocality(office)}</Text>
           </Column>
           <OfficeButtons office={office} reference={reference} />
           {reference !== undefined && (

@@ -45,7 +45,9 @@ export function DraftCard({
         style={styles.summary}
       >
         <Column style={styles.heading}>
-          <Text variant="heading">{title}</Text>
+          <Text variant="heading" style={styles.title}>
+            {title}
+          </Text>
           <Text variant="detail" color="muted">
             {draft.handedOffAt
               ? `Opened in portal ${formatDeviceTime(draft.handedOffAt)}`
@@ -82,7 +84,8 @@ const useStyles = createStylesHook((theme) => ({
   card: { padding: 0 },
   editedCard: { borderColor: theme.progress },
   summary: { gap: SPACING.xs, padding: SPACING.lg },
-  heading: { marginRight: 2 * TOUCH_TARGET_SIZE - SPACING.md, marginBottom: SPACING.xs },
+  heading: { gap: 2, marginBottom: SPACING.xs },
+  title: { marginRight: 2 * TOUCH_TARGET_SIZE - SPACING.md },
   // The actions overlay the summary instead of nesting in it, which is itself a button.
-  actions: { position: 'absolute', top: SPACING.sm, right: SPACING.xs, gap: 0 },
+  actions: { position: 'absolute', top: SPACING.xs, right: SPACING.xs, gap: 0 },
 }));
