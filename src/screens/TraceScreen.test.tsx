@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { renderApp } from '../../test/support/renderApp';
 import { createShipment } from '../../test/support/shipmentFixtures';
 import { createStoreWithWatches, listRequestInputs } from '../../test/support/watchedShipments';
@@ -59,6 +59,15 @@ test('a history row runs its lookup again', async () => {
 
   expect(await screen.findByText('Shanghai → Rotterdam')).toBeOnTheScreen();
   expect(listRequestInputs(services, '/trace')).toHaveLength(1);
+});
+
+test('a completed swipe deletes the history row', async () => {
+  const shipment = createShipment();
+  await renderTrace({ history: [shipment] });
+
+  fireEvent(screen.getByText(shipment.reference), 'swipeableOpen');
+
+  expect(screen.queryByText(shipment.reference)).not.toBeOnTheScreen();
 });
 
 test('a history row can be deleted without swiping', async () => {

@@ -1,31 +1,47 @@
-import type { ReactElement } from 'react';
-import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import {
+  Platform,
+  StyleSheet,
+  View,
+  type GestureResponderEvent,
+  type ViewStyle,
+} from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { RADIUS, TOUCH_TARGET_SIZE } from '../../theme/tokens';
+
+const MAX_TAP_DISTANCE = 4;
 
 interface DragHandleProps {
   label: string;
   /** The height of the card's title area, to which the handle is aligned. */
   height: number;
   onDragStart?: () => void;
-  /** Activation by keyboard or screen reader. */
-  onActivate: () => void;
+  onPress: () => void;
 }
 
-/** The drag surface covers the button, so touches drag and only assistive input activates. */
-export function DragHandle({
-  label,
-  height,
-  onDragStart,
-  onActivate,
-}: DragHandleProps): ReactElement {
+/** A separate surface takes the touches, since `onPressIn` also fires on a key press. */
+export function DragHandle({ label, height, onDragStart, onPress }: DragHandleProps): ReactElement {
+  const touchStartY = useRef(0);
+
+  function handleGrant({ nativeEvent }: GestureResponderEvent): void {
+    touchStartY.current = nativeEvent.pageY;
+    onDragStart?.();
+  }
+
+  function handleRelease(event: GestureResponderEvent): void {
+    if (Math.abs(event.nativeEvent.pageY - touchStartY.current) > MAX_TAP_DISTANCE) return;
+    // A browser would follow the tap with a click on whatever `onPress` opens.
+    event.preventDefault();
+    onPress();
+  }
+
   return (
     <View style={[styles.handle, { height }]}>
       <Touchable
         aria-label={label}
-        onPress={onActivate}
-        onAccessibilityTap={onActivate}
+        onPress={onPress}
+        onAccessibilityTap={onPress}
         style={styles.button}
       >
         <Icon name="reorder-two-outline" size={22} color="muted" />
@@ -35,7 +51,8 @@ export function DragHandle({
           aria-hidden
           testID="drag-surface"
           onStartShouldSetResponder={() => true}
-          onResponderGrant={onDragStart}
+          onResponderGrant={handleGrant}
+          onResponderRelease={handleRelease}
           onResponderTerminationRequest={() => false}
           style={styles.dragSurface}
         />

@@ -14,6 +14,9 @@ import type { ShipmentListProps } from './shipmentListProps';
 /** Above the platforms' scroll threshold, so scrolling wins unless a drag has disabled it. */
 const DRAG_ACTIVATION_DISTANCE = 16;
 
+/** Reanimated's default threshold blocks the list for half a second after the card has landed. */
+const DROP_ANIMATION_CONFIG = { energyThreshold: 0.001 };
+
 /** On Android, only gesture-handler's own control cooperates with the list's pan gesture. */
 const ListRefreshControl = Platform.OS === 'android' ? GestureRefreshControl : RefreshControl;
 
@@ -35,6 +38,7 @@ export function DraggableShipmentList({
 }: DraggableShipmentListProps): ReactElement {
   const [isDragging, setIsDragging] = useState(false);
   const sideMargin = Math.max(0, useWindowDimensions().width - MAX_CONTENT_WIDTH) / 2;
+  const handleColumn = { right: 0, width: sideMargin + SPACING.xxl + TOUCH_TARGET_SIZE };
 
   return (
     <GestureHandlerRootView style={styles.container}>
@@ -44,8 +48,10 @@ export function DraggableShipmentList({
         {...(Platform.OS === 'web' && { enabled: false })}
         containerStyle={styles.container}
         keyExtractor={getItemKey}
+        animationConfig={DROP_ANIMATION_CONFIG}
         activationDistance={DRAG_ACTIVATION_DISTANCE}
-        dragHitSlop={{ right: 0, width: sideMargin + SPACING.xxl + TOUCH_TARGET_SIZE }}
+        // A drag that the system interrupts stays active until the gesture receives another touch.
+        dragHitSlop={isDragging ? undefined : handleColumn}
         refreshControl={
           refreshControl && <ListRefreshControl {...refreshControl.props} enabled={!isDragging} />
         }

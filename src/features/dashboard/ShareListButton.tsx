@@ -53,13 +53,13 @@ export function ShareListButton({ shipments }: { shipments: Shipment[] }): React
         <ListRow
           icon="chatbubble-outline"
           title="Status message"
-          subtitle="For an e-mail or a chat, with a link to each"
+          subtitle="For an e-mail or a chat, with links"
           onPress={shareStatusMessage}
         />
         <ListRow
-          icon="grid-outline"
+          icon="document-text-outline"
           title="CSV file"
-          subtitle="For a spreadsheet, one row for each"
+          subtitle="For a spreadsheet"
           onPress={shareCsvFile}
         />
         <Text variant="caption" color="muted">

@@ -16,6 +16,7 @@ import {
   formatEquipment,
   formatEtaLabel,
   joinDetails,
+  preventLineBreaks,
   REFERENCE_TYPE_LABELS,
 } from '../shipments/shipmentText';
 import type { DashboardItem } from './dashboardItems';
@@ -78,7 +79,9 @@ export const CompactShipmentCard = memo(function CompactShipmentCard({
   const { formatShortDate } = useDateFormatter();
   const { watch, shipment, attentionKind, attentionMessage } = item;
   const attentionStyle = attentionKind && ATTENTION_STYLES[attentionKind];
-  const etaText = shipment?.eta && `${formatEtaLabel(shipment)} ${formatShortDate(shipment.eta)}`;
+  const etaText =
+    shipment?.eta &&
+    `${formatEtaLabel(shipment)} ${preventLineBreaks(formatShortDate(shipment.eta))}`;
   const subtitle = joinDetails(
     watch.label ?? REFERENCE_TYPE_LABELS[watch.refType],
     fields.includes('ETA') ? etaText : undefined,

@@ -1,3 +1,4 @@
+import { hasArrived } from '@fairlead/domain/shipments/arrival';
 import type { Shipment } from '@fairlead/domain/shipments/shipment';
 import type { ReactElement } from 'react';
 import { Text } from '../../components/Text';
@@ -31,7 +32,7 @@ export function ShipmentFields({ shipment, fields }: ShipmentFieldsProps): React
       {fields.includes('ETA') && eta !== undefined && (
         <ValueRow label={formatEtaLabel(shipment)} value={formatDate(eta)} />
       )}
-      {fields.includes('VESSEL') && vessel !== undefined && (
+      {fields.includes('VESSEL') && vessel !== undefined && !hasArrived(shipment) && (
         <ValueRow label="Vessel" value={joinDetails(vessel, voyage)} />
       )}
       {fields.includes('LAST_EVENT') && lastEvent && (

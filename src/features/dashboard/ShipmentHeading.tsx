@@ -28,7 +28,7 @@ export function ShipmentHeading({
         </Text>
         {shipment && <StatusPill status={shipment.status} />}
       </Row>
-      <Row>
+      <Row style={styles.subtitleRow}>
         {hasUnseenChanges && (
           <Row gap="xs">
             <View style={styles.unseenMarker} />
@@ -48,6 +48,7 @@ export function ShipmentHeading({
 const useStyles = createStylesHook((theme) => ({
   besideHandle: { marginRight: TOUCH_TARGET_SIZE - SPACING.lg - SPACING.xs },
   titleRow: { rowGap: 0 },
+  subtitleRow: { alignItems: 'flex-start' },
   text: { flexShrink: 1 },
   unseenMarker: {
     width: SPACING.sm,

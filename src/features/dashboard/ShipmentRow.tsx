@@ -38,7 +38,7 @@ export function ShipmentRow({
           label={`Reorder ${item.watch.reference}`}
           height={isCompact ? TOUCH_TARGET_SIZE : CARD_HANDLE_HEIGHT}
           onDragStart={drag}
-          onActivate={() => onRequestMove(item.watch.shipmentId)}
+          onPress={() => onRequestMove(item.watch.shipmentId)}
         />
       )}
     </View>

@@ -2,13 +2,13 @@ import type { UrgentClock } from '@fairlead/domain/freeTime/urgentClock';
 import type { Attention } from '@fairlead/domain/shipments/attention';
 import type { DateFormatter } from '../../utils/dateFormat';
 import { formatCount, formatMoney } from '../../utils/numberFormat';
-import { formatEvent, joinDetails } from '../shipments/shipmentText';
+import { formatEvent, joinDetails, preventLineBreaks } from '../shipments/shipmentText';
 
 const RELATIVE_DAY_NAMES = ['today', 'tomorrow'];
 
 function formatFreeTimeMessage(clock: UrgentClock, { formatShortDate }: DateFormatter): string {
   const { daysLeft, amount, currency } = clock;
-  const date = formatShortDate(clock.lastFreeDay);
+  const date = preventLineBreaks(formatShortDate(clock.lastFreeDay));
   const relativeDay = RELATIVE_DAY_NAMES[daysLeft] ?? `in ${daysLeft} days`;
   return joinDetails(
     daysLeft < 0 ? `Last free day was ${date}` : `Last free day is ${relativeDay}, ${date}`,

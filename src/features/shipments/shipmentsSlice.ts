@@ -17,7 +17,10 @@ export const watchSchema = shipmentKeySchema.extend({
 });
 export type Watch = z.infer<typeof watchSchema>;
 
-export const historyEntrySchema = shipmentKeySchema.extend({ lookedUpAt: z.string() });
+export const historyEntrySchema = shipmentKeySchema.extend({
+  route: z.string().optional(),
+  lookedUpAt: z.string(),
+});
 export type HistoryEntry = z.infer<typeof historyEntrySchema>;
 
 interface ShipmentsState {

@@ -29,7 +29,7 @@ function BookingEventsCard({ shipment }: { shipment: Shipment }): ReactElement {
       <ListRow
         icon="cube-outline"
         title="No container assigned yet"
-        subtitle="Containers appear here once they are picked up."
+        subtitle="Containers appear here after pick-up."
       />
       <EventTimeline events={shipment.events} />
     </Card>

@@ -25,7 +25,7 @@ export function ReferenceField({
   return (
     <TextField
       label="Reference"
-      placeholder="B/L, booking or container"
+      placeholder="Type or paste"
       value={value}
       error={error}
       onChangeText={onChange}
@@ -39,7 +39,7 @@ export function ReferenceField({
       autoCapitalize="characters"
       autoComplete="off"
       autoCorrect={false}
-      style={styles.input}
+      style={isExpanded ? styles.expandedInput : styles.input}
       trailing={
         value !== '' && (
           <IconButton
@@ -54,4 +54,8 @@ export function ReferenceField({
   );
 }
 
-const styles = StyleSheet.create({ input: { paddingVertical: SPACING.md } });
+const styles = StyleSheet.create({
+  input: { paddingVertical: SPACING.md },
+  // Padding scrolls with the text, which would then touch the border.
+  expandedInput: { marginVertical: SPACING.md, paddingVertical: 0 },
+});

@@ -46,7 +46,7 @@ export function ShipmentSummaryCard({ shipment }: { shipment: Shipment }): React
   const { shareText } = useSharing();
   const exportEvents = useCalendarExport();
   const watch = useAppSelector((state) => selectWatch(state, shipment.id));
-  const { reference, status, eta, containers } = shipment;
+  const { reference, status, eta, deliveredAt, containers } = shipment;
   const etaEvent = createEtaEvent(shipment);
 
   const shareSummary = (): Promise<void> =>
@@ -63,6 +63,9 @@ export function ShipmentSummaryCard({ shipment }: { shipment: Shipment }): React
       <LegProgress shipment={shipment} />
       {eta !== undefined && (
         <ValueRow label={formatEtaLabel(shipment)} value={dateFormatter.formatDateTime(eta)} />
+      )}
+      {deliveredAt !== undefined && (
+        <ValueRow label="Delivered on" value={dateFormatter.formatDateTime(deliveredAt)} />
       )}
       {containers.length > 0 && (
         <ValueRow

@@ -5,12 +5,16 @@ import { createQuery, runQuery, type Query } from '../../store/queries';
 import { selectQueryEntry } from '../../store/queriesSlice';
 import type { AppThunk, RootState } from '../../store/types';
 import { cacheShipment } from '../shipments/shipmentsApi';
-import { addHistoryEntry, selectHistory, selectWatches } from '../shipments/shipmentsSlice';
+import {
+  addHistoryEntry,
+  selectHistory,
+  selectWatches,
+  type HistoryEntry,
+} from '../shipments/shipmentsSlice';
+import { formatRoute } from '../shipments/shipmentText';
 import { applyRetentionChange, loadStoredShipment } from '../shipments/storedShipments';
 
-interface ResolvedReference extends ShipmentReference {
-  shipmentId: string;
-}
+type ResolvedReference = Omit<HistoryEntry, 'lookedUpAt'>;
 
 export function createLookupQuery({ reference, refType }: ShipmentReference): Query<Shipment> {
   return createQuery(traceEndpoint, { ref: reference, type: refType });
@@ -27,9 +31,11 @@ export function selectResolvedReference(
   );
 }
 
-function recordLookup({ reference, refType }: ShipmentReference, shipmentId: string): AppThunk {
+function recordLookup({ shipmentId, reference, refType, route }: ResolvedReference): AppThunk {
   const lookedUpAt = new Date().toISOString();
-  return applyRetentionChange(addHistoryEntry({ shipmentId, reference, refType, lookedUpAt }));
+  return applyRetentionChange(
+    addHistoryEntry({ shipmentId, reference, refType, route, lookedUpAt }),
+  );
 }
 
 /** Loads the stored copy that `lookup` last resolved to, then requests its latest journey. */
@@ -37,7 +43,7 @@ export function traceReference(lookup: ShipmentReference): AppThunk<Promise<void
   return async (dispatch, getState) => {
     const resolved = selectResolvedReference(getState(), lookup);
     if (resolved) {
-      dispatch(recordLookup(resolved, resolved.shipmentId));
+      dispatch(recordLookup(resolved));
       void dispatch(loadStoredShipment(resolved.shipmentId));
     }
 
@@ -46,7 +52,7 @@ export function traceReference(lookup: ShipmentReference): AppThunk<Promise<void
     // The entry holds the newest answer, even when `result` arrived out of order.
     const { data: shipment, answeredRequest } = selectQueryEntry<Shipment>(getState(), query.key);
     if (!result.ok || !shipment) return;
-    dispatch(recordLookup(shipment, shipment.id));
+    dispatch(recordLookup({ ...shipment, shipmentId: shipment.id, route: formatRoute(shipment) }));
     await dispatch(cacheShipment(shipment, answeredRequest));
   };
 }
