@@ -51,7 +51,7 @@ test('the best routing opens with its service, wait and cut-offs', async () => {
   await renderSchedule(RESULTS_PATH);
 
   expect(await screen.findByText('Pacific Skua 203E · Pacific Express (TP1)')).toBeOnTheScreen();
-  expect(screen.getByText('Wait in Los Angeles · 2 days 5 h')).toBeOnTheScreen();
+  expect(screen.getByText('2 days 5 h wait in Los Angeles')).toBeOnTheScreen();
   expect(screen.getByText('8 Jan, 16:00')).toBeOnTheScreen();
 });
 
@@ -87,7 +87,7 @@ test('an empty period offers the longest one', async () => {
 
   await user.press(screen.getByRole('button', { name: 'Search 6 weeks' }));
 
-  expect(await screen.findByText('1 sailing · departing 5 Jan to 15 Feb')).toBeOnTheScreen();
+  expect(await screen.findByText('Departing 5 Jan to 15 Feb')).toBeOnTheScreen();
 });
 
 test('a place that is not served says so', async () => {

@@ -48,7 +48,7 @@ test('arrival mode lists the routings that arrive in the period', async ({ page 
     .sort();
   await selectOption(page, 'Sort by', 'Earliest arrival');
 
-  await expect(getScreen(page).getByRole('status')).toContainText(`arriving ${formatDay(start)}`);
+  await expect(getScreen(page).getByRole('status')).toContainText(`Arriving ${formatDay(start)}`);
   await expect(getRoutingCards(page).first()).toContainText(`→ ${formatDay(arrivals[0])}`);
   const end = moment(start).add(1, 'week').format('YYYY-MM-DD');
   expect(arrivals.filter((arrival) => arrival < start || arrival >= end)).toEqual([]);
@@ -68,7 +68,7 @@ test('a shared routing carries a link that opens the same search', async ({ page
   await selectOption(page, 'Period', '4 weeks');
   await findSailings(page, 'CNNGB', 'USCHI');
   const summary = await getScreen(page)
-    .getByText(/sailings · departing/)
+    .getByText(/^Departing \d/)
     .innerText();
 
   await getButton(page, 'Share').click();

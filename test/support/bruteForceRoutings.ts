@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS } from '@fairlead/domain/common/calendar';
+import { HOUR_MS } from '@fairlead/domain/common/calendar';
 import moment from 'moment-timezone';
 
 const MAX_VESSEL_LEGS = 4;

@@ -5,6 +5,7 @@ const LOCATIONS = [
   ['CNWUH', 'Wuhan', 'INLAND', 'Asia/Shanghai'],
   ['KRPUS', 'Busan', 'PORT', 'Asia/Seoul'],
   ['USLAX', 'Los Angeles', 'PORT', 'America/Los_Angeles'],
+  ['USNYC', 'New York', 'PORT', 'America/New_York'],
   ['USCHI', 'Chicago', 'INLAND', 'America/Chicago'],
   ['FRLIO', 'Lyon', 'INLAND', 'Europe/Paris'],
 ];

@@ -1,10 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Location } from '@fairlead/domain/locations/location';
 import type { Queryable } from '../db/database';
+import { splitIntoBatches } from '../imports/batches';
 import type { Importer } from '../imports/importer';
 import { parseJsonPayload } from '../imports/payload';
 import { findLocations } from '../locations/queries';
-import { splitIntoBatches } from '../imports/batches';
 import { mergeCall } from './feed/mergeCall';
 import { parseSchedules, type CallValues, type ParsedCall } from './feed/parseSchedules';
 import { findCallsByReference, lockTimetable, replaceCalls } from './feed/queries';

@@ -151,6 +151,14 @@ test('a changed connection time applies without a restart', async () => {
   await waitUntil(async () => expect(await getSchedule()).toHaveLength(2));
 });
 
+test('cargo does not stay aboard when the vessel moves to another service', async () => {
+  const call = createOvsCall('skua-4', 'USNYC', { ARRI_PLN: '2027-06-01T00:00:00Z' });
+
+  await server.postFeed('schedules', { ...createOvsService([call]), carrierServiceCode: 'TA1' });
+
+  await waitUntil(async () => expect(await getSchedule({ to: 'USNYC' })).toEqual([]));
+});
+
 test('a feed of more calls than one page applies without a restart', async () => {
   const calls = Array.from({ length: 2400 }, (_, index) => {
     const time = new Date(Date.UTC(2028, 0, 2, 0, index * 10)).toISOString();

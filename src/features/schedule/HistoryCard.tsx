@@ -3,6 +3,7 @@ import { DeletableRow } from '../../components/DeletableRow';
 import { getDeviceToday, useDateFormatter } from '../../utils/dateFormat';
 import { formatCount } from '../../utils/numberFormat';
 import type { ScheduleQuery } from './scheduleSlice';
+import { DATE_MODE_VERBS } from './searchParams';
 
 interface HistoryCardProps {
   entry: ScheduleQuery;
@@ -13,13 +14,12 @@ interface HistoryCardProps {
 export function HistoryCard({ entry, onPress, onDelete }: HistoryCardProps): ReactElement {
   const { formatShortDate } = useDateFormatter();
   const { origin, destination, dateMode, startDate, weeks } = entry;
-  const verb = dateMode === 'DEPART' ? 'Departing' : 'Arriving';
   const start = startDate > getDeviceToday() ? formatShortDate(startDate) : 'today';
   return (
     <DeletableRow
       icon="time-outline"
       title={`${origin.name} to ${destination.name}`}
-      subtitle={`${verb} from ${start} · ${formatCount(weeks, 'week')}`}
+      subtitle={`${DATE_MODE_VERBS[dateMode]} from ${start} · ${formatCount(weeks, 'week')}`}
       onPress={onPress}
       onDelete={onDelete}
     />

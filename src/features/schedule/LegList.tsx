@@ -24,14 +24,18 @@ function IconLine({ icon, text }: { icon: IconName; text: string }): ReactElemen
 
 function LegPanel({ leg }: { leg: Leg }): ReactElement {
   const { formatShortDateTime } = useDateFormatter();
+  const service = describeService(leg);
   return (
     <Row gap="md" style={useStyles().panel}>
       <Icon name={getModeDetails(leg).icon} color="accent" />
       <Column fill>
         <Text weight="semibold">{describeLegPlaces(leg)}</Text>
-        <Text variant="detail" color="muted">
-          {[describeConveyance(leg), describeService(leg)].filter(Boolean).join(' · ')}
-        </Text>
+        <Text variant="detail">{describeConveyance(leg)}</Text>
+        {service !== undefined && (
+          <Text variant="detail" color="muted">
+            {service}
+          </Text>
+        )}
         <Text variant="detail" color="muted">
           {formatShortDateTime(leg.depart)} to {formatShortDateTime(leg.arrive)}
         </Text>

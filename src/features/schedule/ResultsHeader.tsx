@@ -12,6 +12,7 @@ import { Touchable } from '../../components/Touchable';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 import { useDateFormatter } from '../../utils/dateFormat';
 import { formatCount } from '../../utils/numberFormat';
+import { DATE_MODE_VERBS } from './searchParams';
 
 const ORDER_LABELS: Record<RoutingOrder, string> = {
   SCORE: 'Best first',
@@ -34,15 +35,15 @@ export function ResultsHeader({
 }: ResultsHeaderProps): ReactElement {
   const { formatShortDate } = useDateFormatter();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const verb = mode === 'DEPART' ? 'departing' : 'arriving';
   const lastDate = addDays(start, weeks * 7 - 1);
-  const period = `${verb} ${formatShortDate(start)} to ${formatShortDate(lastDate)}`;
+  const period = `${DATE_MODE_VERBS[mode]} ${formatShortDate(start)} to ${formatShortDate(lastDate)}`;
   return (
     <Column>
       <Row>
-        <Column fill>
-          <Text role="status" variant="detail" color="muted">
-            {formatCount(routingCount, 'sailing')} · {period}
+        <Column fill role="status">
+          <Text weight="semibold">{formatCount(routingCount, 'sailing')}</Text>
+          <Text variant="detail" color="muted">
+            {period}
           </Text>
         </Column>
         <Touchable

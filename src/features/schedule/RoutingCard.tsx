@@ -42,7 +42,7 @@ export function RoutingCard({
   return (
     <Card style={styles.card}>
       <Touchable aria-expanded={isExpanded} onPress={onToggle} style={styles.summary}>
-        <Row>
+        <Row style={styles.heading}>
           <Row fill spread wrap>
             <Text variant="title" color={hasDeparted ? 'muted' : 'text'}>
               {formatShortDate(routing.departure)} → {formatShortDate(routing.arrival)}
@@ -51,7 +51,7 @@ export function RoutingCard({
             {hasDeparted && <Pill tone="neutral" label="Departed" />}
             {availability === 'CUT_OFF_PASSED' && <Pill tone="warning" label="Cut-off passed" />}
           </Row>
-          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="muted" />
+          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={22} color="muted" />
         </Row>
         <Row wrap>
           <Pill tone={factTone} label={formatCount(routing.transitDays, 'day')} />
@@ -79,5 +79,6 @@ const styles = StyleSheet.create({
   // The summary carries the padding, so that the whole collapsed card is one touch target.
   card: { padding: 0, gap: 0 },
   summary: { gap: SPACING.sm, padding: SPACING.lg },
+  heading: { alignItems: 'flex-start' },
   details: { marginTop: -SPACING.xs, padding: SPACING.lg, paddingTop: 0 },
 });

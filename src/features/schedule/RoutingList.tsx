@@ -7,6 +7,7 @@ import {
 } from '@fairlead/domain/schedules/routingRules';
 import type { ScheduleSearch } from '@fairlead/domain/schedules/scheduleSearch';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { ListPage } from '../../components/Page';
 import { StaleDataNotice } from '../../components/QueryStates';
 import { Text } from '../../components/Text';
@@ -18,7 +19,6 @@ import { ResultsHeader } from './ResultsHeader';
 import { RoutingCard } from './RoutingCard';
 import { createRoutingSummary } from './routingText';
 import { toSearchParams } from './searchParams';
-import { StyleSheet } from 'react-native';
 
 export interface RoutingListProps {
   search: ScheduleSearch;

@@ -6,6 +6,7 @@ import {
   type DateMode,
 } from '@fairlead/domain/schedules/scheduleSearch';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ChipGroup } from '../../components/ChipGroup';
@@ -13,7 +14,6 @@ import { DateField } from '../../components/DateField';
 import { Column, Row } from '../../components/Layout';
 import { createOptions } from '../../components/option';
 import { SelectField } from '../../components/SelectField';
-import { StyleSheet } from 'react-native';
 import { toDeviceDate } from '../../utils/dateFormat';
 import { formatCount } from '../../utils/numberFormat';
 import { useNow } from '../../utils/useNow';
@@ -54,8 +54,9 @@ export function ScheduleForm({ onSubmit }: ScheduleFormProps): ReactElement {
 
   function handleSubmit(): void {
     setWasSubmitted(true);
-    if (!error && origin && destination)
+    if (!error && origin && destination) {
       onSubmit({ origin, destination, dateMode, startDate, weeks });
+    }
   }
 
   return (

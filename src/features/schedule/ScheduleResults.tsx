@@ -63,8 +63,9 @@ function ResultsFallback({
 
 export function ScheduleResults(props: ScheduleResultsProps): ReactElement {
   const { search, query, onQuote } = props;
-  if (search && query.data?.length)
+  if (search && query.data?.length) {
     return <RoutingList search={search} query={query} onQuote={onQuote} />;
+  }
   return (
     <ScrollPage>
       <ResultsFallback {...props} />

@@ -67,7 +67,7 @@ export function ScheduleSearchPage({ onSearch }: ScheduleSearchPageProps): React
           />
         )}
         ListEmptyComponent={
-          <EmptyState icon="time-outline" message="No history yet. Your searches appear here." />
+          <EmptyState icon="time-outline" message="Your searches will appear here." />
         }
       />
       <ConfirmSheet

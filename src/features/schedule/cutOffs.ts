@@ -13,8 +13,9 @@ interface CutOff {
 /** Earliest first. Gate-in and VGM are one entry when they fall together. */
 export function listCutOffs({ cutOffs: { documentation, vgm, gateIn } }: Routing): CutOff[] {
   const cutOffs: CutOff[] = [];
-  if (documentation)
+  if (documentation) {
     cutOffs.push({ kind: 'documentation', label: 'Documents cut-off', time: documentation });
+  }
   if (vgm && vgm !== gateIn) cutOffs.push({ kind: 'vgm', label: 'VGM cut-off', time: vgm });
   if (gateIn) {
     const label = vgm === gateIn ? 'Gate-in and VGM cut-off' : 'Gate-in cut-off';

@@ -3,9 +3,9 @@ import { createDateFormatter } from '../../utils/dateFormat';
 import { createRoutingSummary, describeWait } from './routingText';
 
 test.each([
-  [RAIL_LEG, 'Wait in Los Angeles · 2 days 5 h'],
-  [{ mode: 'VESSEL', depart: '2027-01-28T06:00:00-08:00' }, 'Transshipment in Los Angeles · 1 day'],
-  [{ mode: 'TRUCK', depart: VESSEL_LEG.arrive }, 'Wait in Los Angeles · 0 h'],
+  [RAIL_LEG, '2 days 5 h wait in Los Angeles'],
+  [{ mode: 'VESSEL', depart: '2027-01-28T06:00:00-08:00' }, '1 day transshipment in Los Angeles'],
+  [{ mode: 'TRUCK', depart: VESSEL_LEG.arrive }, '0 h wait in Los Angeles'],
 ])('describes wait %#', (outboundLeg, expected) => {
   expect(describeWait(VESSEL_LEG, outboundLeg)).toBe(expected);
 });

@@ -10,7 +10,7 @@ export function formatTransshipments(count: number): string {
   return count === 0 ? 'No transshipment' : formatCount(count, 'transshipment');
 }
 
-/** "Transshipment in Busan · 2 days 5 h". */
+/** "2 days 5 h transshipment in Busan". */
 export function describeWait(inbound: Leg, outbound: Leg): string {
   const totalHours = Math.round(
     (Date.parse(outbound.depart) - Date.parse(inbound.arrive)) / HOUR_MS,
@@ -21,7 +21,7 @@ export function describeWait(inbound: Leg, outbound: Leg): string {
   if (dayCount > 0) parts.push(formatCount(dayCount, 'day'));
   if (hourCount > 0 || dayCount === 0) parts.push(`${hourCount} h`);
   const isTransshipment = inbound.mode === 'VESSEL' && outbound.mode === 'VESSEL';
-  return `${isTransshipment ? 'Transshipment' : 'Wait'} in ${inbound.toName} · ${parts.join(' ')}`;
+  return `${parts.join(' ')} ${isTransshipment ? 'transshipment' : 'wait'} in ${inbound.toName}`;
 }
 
 export function createRoutingSummary(

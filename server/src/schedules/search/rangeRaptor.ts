@@ -2,25 +2,42 @@ import { findDepartureIndex, type SearchGraph } from '../timetable/searchGraph';
 import type { EndTimeGetters, Journey, Start, VesselLeg } from './journey';
 import { createScanState, type Round, type ScanState } from './scanState';
 
+/** `leg` is the round's earliest arrival at its stop. It also bounds every later round. */
+function recordArrival(state: ScanState, round: Round, leg: VesselLeg): void {
+  const { graph, rounds, startTime } = state;
+  const { transshipments } = round;
+  const stopIndex = graph.stopIndexes[leg.dischargeIndex]!;
+  const arrivalTime = graph.arrivalTimes[leg.dischargeIndex]!;
+  const endTime = state.endTimeGetters.get(stopIndex)?.(leg.dischargeIndex) ?? Infinity;
+
+  round.newLegs.set(stopIndex, leg);
+  if (endTime < round.endTime) {
+    state.journeys.push({ startTime, endTime, transshipments, lastLeg: leg });
+  }
+  for (let index = transshipments; index < rounds.length; index++) {
+    const bounded = rounds[index]!;
+    bounded.arrivalTimes[stopIndex] = Math.min(bounded.arrivalTimes[stopIndex]!, arrivalTime);
+    bounded.endTime = Math.min(bounded.endTime, endTime);
+  }
+}
+
 /** Loads at `loadIndex` and records each later call that improves the arrival at its stop. */
 function scanVessel(state: ScanState, round: Round, loadIndex: number, previous?: VesselLeg): void {
-  const { graph, rounds } = state;
+  const { graph } = state;
   const vesselIndex = graph.vesselIndexes[loadIndex]!;
   const firstIndex = graph.nextCallIndexes[loadIndex]!;
   const endIndex = round.scannedCallIndexes[vesselIndex]!;
   if (firstIndex >= endIndex) return;
-  round.scannedCallIndexes[vesselIndex] = firstIndex;
+  for (let index = round.transshipments; index < state.rounds.length; index++) {
+    const { scannedCallIndexes } = state.rounds[index]!;
+    scannedCallIndexes[vesselIndex] = Math.min(scannedCallIndexes[vesselIndex]!, firstIndex);
+  }
 
   for (let dischargeIndex = firstIndex; dischargeIndex < endIndex; dischargeIndex++) {
     const arrivalTime = graph.arrivalTimes[dischargeIndex]!;
     if (arrivalTime >= round.endTime) return;
-    const stopIndex = graph.stopIndexes[dischargeIndex]!;
-    if (arrivalTime < round.arrivalTimes[stopIndex]!) {
-      round.newLegs.set(stopIndex, { loadIndex, dischargeIndex, previous });
-      for (let index = round.transshipments; index < rounds.length; index++) {
-        const { arrivalTimes } = rounds[index]!;
-        arrivalTimes[stopIndex] = Math.min(arrivalTimes[stopIndex]!, arrivalTime);
-      }
+    if (arrivalTime < round.arrivalTimes[graph.stopIndexes[dischargeIndex]!]!) {
+      recordArrival(state, round, { loadIndex, dischargeIndex, previous });
     }
   }
 }
@@ -54,31 +71,18 @@ export function findCandidateJourneys(
   starts: Start[],
   endTimeGetters: EndTimeGetters,
 ): Journey[] {
-  const state = createScanState(graph);
-  const journeys: Journey[] = [];
-
-  starts.forEach(({ callIndex, time: startTime }, startIndex) => {
+  const state = createScanState(graph, endTimeGetters);
+  for (const [index, { callIndex, time }] of starts.entries()) {
+    state.startTime = time;
     scanVessel(state, state.rounds[0]!, callIndex);
     // Simultaneous starts share one pass through the rounds.
-    if (starts[startIndex + 1]?.time === startTime) return;
+    if (starts[index + 1]?.time === time) continue;
 
-    for (const round of state.rounds) {
-      const { newLegs, transshipments } = round;
-      for (const [stopIndex, getEndTime] of endTimeGetters) {
-        const lastLeg = newLegs.get(stopIndex);
-        if (!lastLeg) continue;
-        const endTime = getEndTime(lastLeg.dischargeIndex);
-        if (endTime >= round.endTime) continue;
-        round.endTime = endTime;
-        journeys.push({ startTime, endTime, transshipments, lastLeg });
-      }
+    for (const { newLegs, transshipments } of state.rounds) {
       const nextRound = state.rounds[transshipments + 1];
-      if (nextRound) {
-        nextRound.endTime = Math.min(nextRound.endTime, round.endTime);
-        for (const leg of newLegs.values()) scanConnections(state, nextRound, leg);
-      }
+      if (nextRound) newLegs.forEach((leg) => scanConnections(state, nextRound, leg));
       newLegs.clear();
     }
-  });
-  return journeys;
+  }
+  return state.journeys;
 }

@@ -1,5 +1,5 @@
 import type { SearchGraph } from '../timetable/searchGraph';
-import type { VesselLeg } from './journey';
+import type { EndTimeGetters, Journey, VesselLeg } from './journey';
 
 const MAX_TRANSSHIPMENTS = 3;
 
@@ -20,11 +20,15 @@ export interface Round {
 
 export interface ScanState {
   graph: SearchGraph;
+  endTimeGetters: EndTimeGetters;
   /** Indexed by number of transshipments. */
   rounds: Round[];
+  /** The time of the start that is being scanned. */
+  startTime: number;
+  journeys: Journey[];
 }
 
-export function createScanState(graph: SearchGraph): ScanState {
+export function createScanState(graph: SearchGraph, endTimeGetters: EndTimeGetters): ScanState {
   const stopCount = graph.departuresByStop.length;
   const rounds = Array.from({ length: MAX_TRANSSHIPMENTS + 1 }, (_, transshipments): Round => ({
     transshipments,
@@ -34,5 +38,5 @@ export function createScanState(graph: SearchGraph): ScanState {
     scannedDepartureTimes: new Float64Array(stopCount).fill(Infinity),
     scannedCallIndexes: graph.vesselEndIndexes.slice(),
   }));
-  return { graph, rounds };
+  return { graph, endTimeGetters, rounds, startTime: Infinity, journeys: [] };
 }

@@ -84,12 +84,13 @@ export function buildTimetable(rows: TimetableRows): Timetable {
     link.to.inboundLinks.push(link);
   }
 
-  // Calls are grouped by vessel alone, so cargo stays aboard across voyage numbers.
+  // Cargo stays aboard across voyage numbers, but not when the vessel moves to another service.
   const callsByVessel = new Map<string, Call[]>();
   for (const row of rows.calls) {
-    const calls = callsByVessel.get(row.vesselId) ?? [];
+    const vesselKey = `${row.serviceCode}\n${row.vesselId}`;
+    const calls = callsByVessel.get(vesselKey) ?? [];
     calls.push(createCall(row, stopsByCode.get(row.portCode)!));
-    callsByVessel.set(row.vesselId, calls);
+    callsByVessel.set(vesselKey, calls);
   }
 
   const vessels = [...callsByVessel.values()];
