@@ -56,6 +56,16 @@ describe('an event linked by document', () => {
     expect(deriveContainer(events, SIBLING).status).toBe('LOADED');
   });
 
+  test('does not apply to a container that the vessel has discharged', () => {
+    const events = [
+      createActual('LOAD', 'CNSHA', 1),
+      createActual('DISC', 'DEHAM', 30),
+      createActual('DEPA', 'DEHAM', 31, BY_DOCUMENT),
+    ];
+
+    expect(deriveContainer(events)).toMatchObject({ status: 'DISCHARGED', legsTotal: 1 });
+  });
+
   test('for a train does not apply to a container that is still at sea', () => {
     const events = [
       ...SIBLING_ROLLED,

@@ -80,6 +80,14 @@ function isLoadedFor(journey: Journey, event: TrackingEvent): boolean {
   return isActual(event) && isOnInlandTransport(journey, event);
 }
 
+/** A vessel sails on after the discharge, and that is no move of the container. */
+function isKnownToBeAshore(journey: Journey, call: TrackingEvent): boolean {
+  const hasUsedVessel = journey.events.some(
+    (event) => isActual(event) && isSameVessel(event, call),
+  );
+  return isActual(call) && hasUsedVessel && !isOnVessel(journey, call);
+}
+
 /**
  * An event linked by document applies to the containers loaded on its vessel, or to all of the
  * document's containers while none is, so a rolled container does not inherit a sibling's voyage.
@@ -93,7 +101,9 @@ export function assignDocumentEvents(
   for (const event of new Map(allEvents.map((event) => [event.digest, event])).values()) {
     const named = new Set(event.documents.flatMap((key) => journeysByDocument.get(key) ?? []));
     const candidates = [...named].filter(
-      ({ documents }) => !hasConflictingDocuments(documents, event.documents),
+      (journey) =>
+        !hasConflictingDocuments(journey.documents, event.documents) &&
+        !isKnownToBeAshore(journey, event),
     );
     const loaded = candidates.filter((journey) => isLoadedFor(journey, event));
     for (const journey of loaded.length > 0 ? loaded : candidates) {

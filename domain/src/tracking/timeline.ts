@@ -1,16 +1,15 @@
 import type { ShipmentEvent, ShipmentLocation } from '../shipments/shipment';
 import { describeEvent, type EventRole } from './eventDescriptions';
 import { isDoorArrival, type Itinerary } from './itinerary';
-import { isActual, isAtCustomerSite, isGateIn, type TrackingEvent } from './trackingEvent';
+import { isActual, isGateIn, type TrackingEvent } from './trackingEvent';
 
 /** Named as the feed names it. The server substitutes the name in its locations table. */
 export function getEventLocation(event: TrackingEvent, { timeline }: Itinerary): ShipmentLocation {
-  const { locode } = event;
-  const canBorrowName = !event.locationName && locode && !isAtCustomerSite(event);
-  const namedEvent = canBorrowName
-    ? timeline.find((other) => other.locode === locode && other.locationName)
-    : event;
-  return { name: namedEvent?.locationName ?? locode ?? '', locode };
+  const { locode, locationName, facilityType } = event;
+  const isNamedFacility = (other: TrackingEvent): boolean =>
+    other.locode === locode && other.facilityType === facilityType && Boolean(other.locationName);
+  const name = locationName ?? (locode && timeline.find(isNamedFacility)?.locationName);
+  return { name: name ?? locode ?? '', locode };
 }
 
 function isTransshipmentDischarge(event: TrackingEvent, itinerary: Itinerary): boolean {

@@ -44,8 +44,9 @@ function* generateEventRows(events: FeedEvent[], receivedAt: Date): Generator<Ev
       const content = JSON.stringify({ containerNumber, documents, ...details });
       const digest = computeDigest(content);
       const keys = containerNumber ? [createReferenceKey('CONTAINER', containerNumber)] : documents;
-      for (const referenceKey of keys)
+      for (const referenceKey of keys) {
         yield { position, referenceKey, digest, content, reportedAt };
+      }
     }
   }
 }

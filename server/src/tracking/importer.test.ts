@@ -207,8 +207,9 @@ describe('arbitrary events that carry their own references', () => {
       const issuedIds = new Set<string>();
       for (const event of events.toReversed()) {
         await server.importPayload([event]);
-        for (const { id } of await server.database.query('select id from shipments'))
+        for (const { id } of await server.database.query('select id from shipments')) {
           issuedIds.add(id);
+        }
       }
 
       expect(await traceAllReferences()).toEqual(expected);

@@ -15,8 +15,9 @@ const FALLBACK_TYPES: Record<ReferenceType, ReferenceType> = {
 };
 
 function describeInvalidReference(reference: string, refType: ReferenceType): string {
-  if (refType !== 'CONTAINER')
+  if (refType !== 'CONTAINER') {
     return 'Expected a booking or B/L number of 6 to 20 letters and digits';
+  }
   return detectReferenceType(reference) === 'CONTAINER'
     ? 'The container number does not match its ISO 6346 check digit'
     : 'Expected a container number of 4 letters and 7 digits';

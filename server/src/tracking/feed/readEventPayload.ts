@@ -127,12 +127,13 @@ export async function readEventPayload(
   const fallbackLink = findFallbackLink(events);
   for (const { position, links } of events.filter((event) => event.links.length === 0)) {
     if (fallbackLink) links.push(fallbackLink);
-    else
+    else {
       skippedEvents.push({
         position,
         outcome: 'unplaced',
         reason: 'It names no container, booking or B/L',
       });
+    }
   }
   return { events: events.filter(({ links }) => links.length > 0), skippedEvents };
 }

@@ -28,8 +28,9 @@ export async function loadScope(
     const connectedKeys = [await findContainerKeys(db, pendingKeys)];
     for (const [key, events] of await findEventsByKey(db, pendingKeys)) {
       if (getReferenceType(key) === 'CONTAINER') {
-        for (const journey of splitJourneys(getReference(key), events))
+        for (const journey of splitJourneys(getReference(key), events)) {
           unconnectedJourneys.add(journey);
+        }
       } else {
         scope.documentEvents.set(key, events);
         connectedKeys.push(events.flatMap(({ documents }) => documents));

@@ -2,8 +2,8 @@ import { deriveShipments, type DerivedShipment } from '@fairlead/domain/tracking
 import type { Journey } from '@fairlead/domain/tracking/journeys';
 import { createReferenceKey, type ReferenceKey } from '@fairlead/domain/tracking/referenceKey';
 import type { Queryable } from '../../db/database';
-import { findLocations } from '../../locations/queries';
 import { splitIntoBatches } from '../../imports/batches';
+import { findLocations } from '../../locations/queries';
 import { notifyShipmentsChanged } from '../changeNotifications';
 import { loadScope } from './loadScope';
 import { listLocodes, localizeShipment } from './localizeShipment';

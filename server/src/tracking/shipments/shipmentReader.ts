@@ -1,6 +1,7 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { Shipment } from '@fairlead/domain/shipments/shipment';
 import type { ReferenceKey } from '@fairlead/domain/tracking/referenceKey';
-import { and, desc, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { findLocations } from '../../locations/queries';
 import { locationRevision, shipments, type ShipmentRow } from '../tables';
@@ -24,14 +25,21 @@ interface StoredShipment extends Pick<
   newerRevision: string | null;
 }
 
-interface ShipmentReader {
-  findOne: (key: ReferenceKey, fallbackKey: ReferenceKey) => Promise<StoredShipment | undefined>;
-  findMany: (ids: string[], keys: ReferenceKey[]) => Promise<StoredShipment[]>;
+/** By id, or by the first of `keys` that has a current shipment. */
+interface ShipmentSelector {
+  id?: string;
+  keys: ReferenceKey[];
 }
 
-/** Saves the result for the next lookup, unless an import has changed or locked the row. */
-async function refreshLocations(db: Database, stored: StoredShipment): Promise<StoredShipment> {
-  if (stored.newerRevision === null) return stored;
+/** Gives the response body for each selector, or undefined where it finds no shipment. */
+type ShipmentReader = (selectors: ShipmentSelector[]) => Promise<(string | undefined)[]>;
+
+/** Each row by its id, and each current row also by its reference key. */
+type ShipmentIndex = Map<string, StoredShipment>;
+
+/** Saves a relocalized body for the next lookup, unless an import has changed or locked the row. */
+async function getLocalizedBody(db: Database, stored: StoredShipment): Promise<string> {
+  if (stored.newerRevision === null) return stored.responseBody;
   const shipment = JSON.parse(stored.responseBody) as Shipment;
   const locations = await findLocations(db, new Set(listLocodes(shipment)));
   const responseBody = JSON.stringify(localizeShipment(shipment, locations));
@@ -44,38 +52,50 @@ async function refreshLocations(db: Database, stored: StoredShipment): Promise<S
     .update(shipments)
     .set({ responseBody, locationRevision: Number(stored.newerRevision) })
     .where(inArray(shipments.id, unchangedRow));
-  return { ...stored, responseBody };
+  return responseBody;
 }
 
-/** A lookup is one prepared, indexed query. Nothing is cached, so no server can answer stale. */
+/**
+ * The lookups that arrive in one turn of the event loop share one prepared, indexed query. It
+ * starts after the last of them has arrived and nothing is cached, so no answer is stale.
+ */
 export function createShipmentReader(db: Database): ShipmentReader {
-  const { id, referenceKey, isCurrent } = shipments;
-  const singleQuery = db
+  const query = db
     .select(STORED_SHIPMENT_COLUMNS)
     .from(shipments)
     .where(
-      sql`${isCurrent} and ${referenceKey} in (${sql.placeholder('key')}, ${sql.placeholder('fallbackKey')})`,
-    )
-    .orderBy(desc(sql`${referenceKey} = ${sql.placeholder('key')}`))
-    .prepare('find_shipment');
-  const batchQuery = db
-    .select(STORED_SHIPMENT_COLUMNS)
-    .from(shipments)
-    .where(
-      sql`${id} = any(${sql.placeholder('ids')}) or (${isCurrent} and ${referenceKey} = any(${sql.placeholder('keys')}))`,
+      sql`${shipments.id} = any(${sql.placeholder('ids')})
+        or (${shipments.isCurrent} and ${shipments.referenceKey} = any(${sql.placeholder('keys')}))`,
     )
     .prepare('find_shipments');
+  const pendingSelectors: ShipmentSelector[] = [];
+  let pendingResult: Promise<ShipmentIndex> | undefined;
 
-  return {
-    findOne: async (key, fallbackKey) => {
-      const [stored] = await singleQuery.execute({ key, fallbackKey });
-      return stored && refreshLocations(db, stored);
-    },
-    findMany: async (ids, keys) => {
-      const found: StoredShipment[] = [];
-      for (const stored of await batchQuery.execute({ ids, keys }))
-        found.push(await refreshLocations(db, stored));
-      return found;
-    },
+  async function queryPendingSelectors(): Promise<ShipmentIndex> {
+    await yieldToEventLoop();
+    pendingResult = undefined;
+    const selectors = pendingSelectors.splice(0);
+    const rows = await query.execute({
+      ids: selectors.flatMap(({ id }) => id ?? []),
+      keys: selectors.flatMap(({ keys }) => keys),
+    });
+    const index: ShipmentIndex = new Map();
+    for (const row of rows) {
+      index.set(row.id, row);
+      if (row.isCurrent) index.set(row.referenceKey, row);
+    }
+    return index;
+  }
+
+  return async (selectors) => {
+    pendingSelectors.push(...selectors);
+    pendingResult ??= queryPendingSelectors();
+    const index = await pendingResult;
+    const bodies: (string | undefined)[] = [];
+    for (const { id, keys } of selectors) {
+      const stored = id ? index.get(id) : keys.map((key) => index.get(key)).find(Boolean);
+      bodies.push(stored && (await getLocalizedBody(db, stored)));
+    }
+    return bodies;
   };
 }
