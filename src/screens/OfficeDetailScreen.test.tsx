@@ -104,3 +104,16 @@ test('a link to a removed office says so', async () => {
 
   expect(await screen.findByText('This office is no longer listed.')).toBeOnTheScreen();
 });
+
+test('with a Maps key, a Google map marks the office', async () => {
+  const services = createFakeServices({ '/offices': () => OFFICES });
+  services.config.hasMapsKey = true;
+
+  await renderApp(`/offices/${SAO_PAULO_OFFICE.id}`, services);
+
+  expect(await screen.findByLabelText('Map of São Paulo Office')).toHaveProp('provider', 'google');
+  expect(screen.UNSAFE_getByType('Marker')).toHaveProp('coordinate', {
+    latitude: -23.56,
+    longitude: -46.66,
+  });
+});
