@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeServices, FakeApiFailure } from '../../test/support/fakeServices';
 import { renderApp } from '../../test/support/renderApp';
+import { CATEGORY_DETAILS } from '../features/news/newsCategories';
 
 const publishedAt = new Date().toISOString();
 const ARTICLES = [
@@ -16,8 +17,8 @@ async function renderNews(permission = 'granted') {
   return app;
 }
 
-function turnOff(categorySwitch) {
-  return act(async () => fireEvent(categorySwitch, 'valueChange', false));
+function muteCategory(label) {
+  return act(async () => fireEvent(screen.getByLabelText(label), 'valueChange', false));
 }
 
 test('opening an article marks it as read', async () => {
@@ -51,7 +52,7 @@ test('with notifications denied, a category switch still filters the feed', asyn
   const { user } = await renderNews('denied');
   await user.press(screen.getByRole('button', { name: 'Categories' }));
 
-  await turnOff(screen.getByRole('switch', { name: 'Rates' }));
+  await muteCategory('Rates');
 
   expect(screen.getByText('New rotation')).toBeOnTheScreen();
   expect(screen.queryByText('New rates')).toBeNull();
@@ -61,7 +62,7 @@ test('with all categories off, the feed says to turn one on', async () => {
   const { user } = await renderNews();
   await user.press(screen.getByRole('button', { name: 'Categories' }));
 
-  for (const categorySwitch of screen.getAllByRole('switch')) await turnOff(categorySwitch);
+  for (const { label } of Object.values(CATEGORY_DETAILS)) await muteCategory(label);
 
   expect(screen.getByText('Turn on a category to see news.')).toBeOnTheScreen();
 });

@@ -76,14 +76,16 @@ export function createNotifier(): Notifier {
     await clear(claimStore);
   }
 
-  // Browsers cannot schedule a notification, so one is shown only if a tab is open when it is due.
-  setInterval(() => {
+  function showDueNotifications(): void {
     const now = new Date();
     for (const notification of scheduledNotifications) {
       if (notification.date <= now) void enqueue(() => showNotification(notification));
     }
     scheduledNotifications = scheduledNotifications.filter(({ date }) => date > now);
-  }, SCHEDULE_POLL_INTERVAL_MS);
+  }
+
+  // Browsers cannot schedule a notification, so one is shown only if a tab is open when it is due.
+  setInterval(showDueNotifications, SCHEDULE_POLL_INTERVAL_MS);
 
   serviceWorker?.addEventListener('message', ({ data }: MessageEvent<ClickMessage>) => {
     if (data.notificationLinkPath) emitTap(data.notificationLinkPath);
@@ -97,6 +99,7 @@ export function createNotifier(): Notifier {
     },
     show: (notification) => enqueue(() => showNotification(notification)),
     replaceScheduled(notifications) {
+      showDueNotifications();
       scheduledNotifications = notifications;
       return Promise.resolve();
     },
