@@ -50,7 +50,8 @@ test.each([
 test('the best routing opens with its service, wait and cut-offs', async () => {
   await renderSchedule(RESULTS_PATH);
 
-  expect(await screen.findByText('Pacific Skua 203E · Pacific Express (TP1)')).toBeOnTheScreen();
+  expect(await screen.findByText('Pacific Skua 203E')).toBeOnTheScreen();
+  expect(screen.getByText('Pacific Express (TP1)')).toBeOnTheScreen();
   expect(screen.getByText('2 days 5 h wait in Los Angeles')).toBeOnTheScreen();
   expect(screen.getByText('8 Jan, 16:00')).toBeOnTheScreen();
 });

@@ -106,7 +106,7 @@ function filterByPeriod(routings, { codes: [from, to], mode, start, weeks }) {
   return routings.filter((routing) => routing[field] >= periodStart && routing[field] < periodEnd);
 }
 
-function isBeaten(routing, rivals) {
+function isDominated(routing, rivals) {
   return rivals.some(
     (rival) =>
       rival.departureMs >= routing.departureMs &&
@@ -128,14 +128,14 @@ function getAnswerKey({ departure, arrival, transshipments }) {
   });
 }
 
-test('answers each unbeaten routing, and no other transshipment, as brute force does', () => {
+test('answers each Pareto-optimal routing, and no other transshipment, as brute force does', () => {
   const answeredCounts = new Set();
   const property = fc.property(generateCases(true), (testCase) => {
     const allRoutings = listAllRoutings(testCase.rows, ...testCase.codes);
-    const unbeaten = filterByPeriod(allRoutings, testCase).filter(
-      (routing) => !isBeaten(routing, allRoutings),
+    const paretoSet = filterByPeriod(allRoutings, testCase).filter(
+      (routing) => !isDominated(routing, allRoutings),
     );
-    const expectedKeys = [...new Set(unbeaten.map(getKey))].sort();
+    const expectedKeys = [...new Set(paretoSet.map(getKey))].sort();
     const hasTransshipment = (key) => !key.startsWith('0');
 
     const routings = runSearch(testCase);

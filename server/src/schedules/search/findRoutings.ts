@@ -4,10 +4,10 @@ import type { Stop, Timetable } from '../timetable/timetable';
 import { createRouting, type CallPair } from './createRouting';
 import { createDirectedSearch, type DirectedSearch, type ResolvedSearch } from './directedSearch';
 import { findDirectJourneys } from './directJourneys';
-import { beatsOrTies, type Journey, type Start, type VesselLeg } from './journey';
+import { isDominatingOrEqual, type Journey, type Start, type VesselLeg } from './journey';
 import { findCandidateJourneys } from './rangeRaptor';
 
-/** Starts after the period are never answered. They only beat others, so they share one time. */
+/** Starts after the period only serve to dominate others, so they share one time. */
 const AFTER_PERIOD = Number.MAX_SAFE_INTEGER;
 
 interface PortSets {
@@ -62,18 +62,20 @@ function findJourneys(search: DirectedSearch): Journey[] {
     candidates.push(...findCandidateJourneys(graph, starts, endTimeGetters));
   }
 
-  // In this order, a candidate can only be beaten by one before it.
+  // In this order, a candidate can only be dominated by one before it.
   candidates.sort(
     (a, b) =>
       b.startTime - a.startTime || a.endTime - b.endTime || a.transshipments - b.transshipments,
   );
   for (const candidate of candidates) {
-    if (!journeys.some((journey) => beatsOrTies(journey, candidate))) journeys.push(candidate);
+    if (!journeys.some((journey) => isDominatingOrEqual(journey, candidate))) {
+      journeys.push(candidate);
+    }
   }
   return journeys.filter(({ startTime }) => startTime !== AFTER_PERIOD);
 }
 
-/** Every direct sailing and every unbeaten routing of the period, lowest score first. */
+/** Every direct sailing and every Pareto-optimal routing of the period, lowest score first. */
 export function findRoutings(timetable: Timetable, search: ResolvedSearch): Routing[] {
   const directedSearch = createDirectedSearch(timetable, search);
   const { calls } = directedSearch.graph;

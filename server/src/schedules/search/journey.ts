@@ -22,7 +22,7 @@ export interface Journey {
   lastLeg: VesselLeg;
 }
 
-export function beatsOrTies(a: Journey, b: Journey): boolean {
+export function isDominatingOrEqual(a: Journey, b: Journey): boolean {
   return (
     a.startTime >= b.startTime && a.endTime <= b.endTime && a.transshipments <= b.transshipments
   );

@@ -64,7 +64,7 @@ function scanConnections(state: ScanState, round: Round, leg: VesselLeg): void {
  * values from one start to the next. An earlier start therefore explores only what it improves,
  * and each call is scanned at most once per round.
  *
- * The result includes every unbeaten journey, or one that ties with it, and a few beaten ones.
+ * The result includes every Pareto-optimal journey, or an equal one, and some dominated ones.
  */
 export function findCandidateJourneys(
   graph: SearchGraph,

@@ -1,8 +1,8 @@
 import { resolveCallTimes } from './callTimes';
 
 test.each([
-  ['estimated beats planned', { plannedArrival: 1, estimatedArrival: 2 }, { arrivalMs: 2 }],
-  ['actual beats estimated', { estimatedDeparture: 5, actualDeparture: 4 }, { departureMs: 4 }],
+  ['estimated overrides planned', { plannedArrival: 1, estimatedArrival: 2 }, { arrivalMs: 2 }],
+  ['actual overrides estimated', { estimatedDeparture: 5, actualDeparture: 4 }, { departureMs: 4 }],
   [
     'a planned departure moves to a later estimated arrival',
     { estimatedArrival: 7, plannedDeparture: 5 },

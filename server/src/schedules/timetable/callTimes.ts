@@ -7,8 +7,8 @@ export interface CallTimes {
 }
 
 /**
- * Actual beats estimated beats planned. Where that puts the departure before the arrival, as when
- * only the arrival has a new estimate, the less certain time moves to the more certain one.
+ * The precedence is actual, estimated, planned. If that puts the departure before the arrival, as
+ * when only the arrival has a new estimate, the less certain time moves to the more certain one.
  */
 export function resolveCallTimes(row: Partial<VesselCallRow>): CallTimes {
   const arrivals = [row.actualArrival, row.estimatedArrival, row.plannedArrival];
