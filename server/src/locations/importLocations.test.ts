@@ -187,6 +187,7 @@ describe('a staff sheet', () => {
       'code;name;country;kind;lat;lng',
       'BRSSZ;Santos;BR;PORT;-23,96;−46,3',
     ],
+    ['scientific notation', HEADER, 'BRSSZ,Santos,BR,PORT,-2.396E+01,-4.63E+01,'],
     ['title and empty rows', `Our places\r\n\r\n${HEADER}\r`, `,,,,,,\n${SANTOS_ROW}\n`],
     [
       'other case, spacing and order',

@@ -16,6 +16,11 @@ interface PlaceFieldProps {
   portsOnly?: boolean;
 }
 
+function formatPlaceName({ name, countryName }: Location): string {
+  const isCityState = `${countryName} `.startsWith(`${name} `);
+  return isCityState ? name : `${name}, ${countryName}`;
+}
+
 export function PlaceField({
   label,
   value,
@@ -40,7 +45,7 @@ export function PlaceField({
         label={label}
         error={error}
         icon={value ? PLACE_ICONS[value.kind] : 'location-outline'}
-        valueText={value && `${value.name}, ${value.countryName}`}
+        valueText={value && formatPlaceName(value)}
         placeholder={portsOnly ? 'Choose a port' : 'Port or inland place'}
         trailing={
           value && (

@@ -15,6 +15,10 @@ interface RouteCardProps {
   onPress: () => void;
 }
 
+function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
+}
+
 export function RouteCard({ route, searchText, onPress }: RouteCardProps): ReactElement {
   const isSearching = searchText.trim() !== '';
   return (
@@ -29,10 +33,10 @@ export function RouteCard({ route, searchText, onPress }: RouteCardProps): React
             {index > 0 && '\u00a0· '}
             {isSearching && matchesPort(port, searchText) ? (
               <Text variant="detail" weight="semibold" color="accent">
-                {port.name}
+                {preventLineBreaks(port.name)}
               </Text>
             ) : (
-              port.name
+              preventLineBreaks(port.name)
             )}
           </Fragment>
         ))}

@@ -1,3 +1,4 @@
+import { getDistanceKm } from '@fairlead/domain/common/coordinates';
 import { findTransit, getDistinctPorts, type Transit } from '@fairlead/domain/routes/rotation';
 import type { RoutePort } from '@fairlead/domain/routes/routeEndpoints';
 import { useState } from 'react';
@@ -15,16 +16,13 @@ export interface PortPair {
   selectTo: (code: string) => void;
 }
 
-/** From the first port to the end of the longest outbound leg, which is the ocean crossing. */
+/** From the first port to the one farthest from it. */
 function getDefaultCodes(ports: RoutePort[]): PortCodes {
-  const [longestLeg] = getDistinctPorts(ports)
-    .slice(1)
-    .map((port) => ({
-      to: port.locode,
-      days: port.dayOffset - (ports[ports.indexOf(port) - 1]?.dayOffset ?? 0),
-    }))
-    .sort((first, second) => second.days - first.days);
-  return { from: ports[0]?.locode ?? '', to: longestLeg?.to ?? '' };
+  const [firstPort, ...otherPorts] = getDistinctPorts(ports);
+  const getDistanceFromFirst = ({ coordinates }: RoutePort): number =>
+    firstPort?.coordinates && coordinates ? getDistanceKm(firstPort.coordinates, coordinates) : 0;
+  otherPorts.sort((first, second) => getDistanceFromFirst(first) - getDistanceFromFirst(second));
+  return { from: firstPort?.locode ?? '', to: otherPorts.at(-1)?.locode ?? '' };
 }
 
 /** Selecting the port that is at the other end swaps the two. */

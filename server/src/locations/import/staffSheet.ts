@@ -10,7 +10,7 @@ import { locationNameSchema, type ImportedLocation, type LocationFile } from './
 /** Accepts a decimal comma and a typographic minus, as spreadsheets write them. */
 function createDegreesSchema(limit: number): z.ZodType<number | undefined, z.ZodTypeDef, string> {
   const isValid = (text: string): boolean =>
-    /^[+-]?[\d.]+$/.test(text) && Math.abs(Number(text)) <= limit;
+    /^[-+\d.e]+$/i.test(text) && Math.abs(Number(text)) <= limit;
   return z
     .string()
     .transform((text) => text.replace(',', '.').replace('−', '-'))

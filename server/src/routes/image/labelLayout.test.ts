@@ -35,8 +35,9 @@ function assertForAllLayouts(checkBoxes) {
 
 test('labels never overlap', () => {
   assertForAllLayouts((boxes) => {
-    for (const box of boxes)
+    for (const box of boxes) {
       expect(boxes.filter((other) => areOverlapping(box, other))).toEqual([box]);
+    }
   });
 });
 

@@ -1,6 +1,5 @@
 import type { Coordinates } from '@fairlead/domain/common/coordinates';
 import type { PortMarker } from '@fairlead/domain/routes/rotation';
-import { renderAsync } from '@resvg/resvg-js';
 import { geoGraticule, geoPath, type GeoProjection } from 'd3-geo';
 import { getLand, toPosition } from '../geography';
 import type { PlacedLabel, Point } from './labelCandidates';
@@ -21,6 +20,7 @@ import {
   type Palette,
 } from './mapStyle';
 import { createProjection, samplePath } from './projection';
+import { rasterizeSvg } from './rasterize';
 
 /** From the middle of a line of Inter down to its baseline. */
 const BASELINE_OFFSET = LABEL_FONT_SIZE * 0.36;
@@ -75,10 +75,9 @@ function drawMap({ path, markers, scheme }: RouteImageSpec): string {
     </svg>`;
 }
 
-export async function renderRouteImage(spec: RouteImageSpec): Promise<Buffer> {
-  const image = await renderAsync(drawMap(spec), {
+export function renderRouteImage(spec: RouteImageSpec): Promise<Buffer> {
+  return rasterizeSvg(drawMap(spec), {
     font: FONT_OPTIONS,
     fitTo: { mode: 'zoom', value: PIXEL_RATIO },
   });
-  return image.asPng();
 }
