@@ -80,7 +80,7 @@ test.each([
   expect(screen.getAllByText(fieldText)).toHaveLength(2);
 
   await user.press(getButton('Customise'));
-  fireEvent(screen.getByRole('switch', { name: switchName }), 'valueChange', false);
+  fireEvent(screen.getByLabelText(switchName), 'valueChange', false);
 
   expect(screen.queryAllByText(fieldText)).toHaveLength(0);
 });

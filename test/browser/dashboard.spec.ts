@@ -1,3 +1,4 @@
+import { STREAM_PATH } from '@fairlead/domain/push/streamProtocol';
 import type { Page } from '@playwright/test';
 import { getTimeFromToday } from '../support/dcsaEvents';
 import type { TestServer } from '../support/testServer';
@@ -135,9 +136,13 @@ test('acceptance check 5: turning off ETA removes it from the card', async ({ pa
 
 test('pulling down refreshes the cards', async ({ page, server }) => {
   // Without the live stream, only the pull can fetch the change.
-  await page.route('**/api/stream*', (route) => route.abort());
+  await page.route(`**/api${STREAM_PATH}*`, (route) => route.abort());
   const { booking, events } = await feedShipment(server);
+  const initialRefresh = page.waitForResponse((response) =>
+    Boolean(response.request().postDataJSON()?.lookups?.[0].id),
+  );
   await watchReferences(page, [booking, (await feedShipment(server)).booking]);
+  await initialRefresh;
   await page.getByTestId('drag-surface').first().waitFor();
   await feedEvents(server, [events.discharge('NLRTM', getTimeFromToday(-1))]);
   await expect(getShipmentRow(page, booking)).toContainText('In transit');
