@@ -1,5 +1,5 @@
-import { createContainerNumber, createEventBuilder, getTimeFromToday } from '../support/dcsaEvents';
 import type { ServerProcess } from '../support/childProcesses';
+import { createContainerNumber, createEventBuilder, getTimeFromToday } from '../support/dcsaEvents';
 
 const BOOKING = '70000001';
 const events = createEventBuilder({ booking: BOOKING, container: createContainerNumber(1) });
