@@ -29,8 +29,11 @@ function createAppProject(platform) {
     testMatch: ['**/*.test.{ts,tsx}'],
     setupFilesAfterEnv: ['<rootDir>/test/support/nativeSetup.js'],
     transformIgnorePatterns: [`/node_modules/(?!${APP_ESM_PACKAGES.join('|')})`],
+    // Metro resolves these to their source, which the worklets Babel plugin has to see.
     moduleNameMapper: {
       '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
   };
 }

@@ -1,5 +1,5 @@
 import { hasRequestBody, type Endpoint } from '@fairlead/domain/common/endpoint';
-import axios, { type AxiosResponse } from 'axios';
+import type { AxiosResponse, AxiosStatic } from 'axios';
 import { z } from 'zod';
 import type { NetworkMonitor } from './networkMonitor';
 
@@ -37,8 +37,15 @@ function parseResponse(schema: z.ZodTypeAny, response: AxiosResponse<unknown>): 
     : { ok: false, error: { kind: 'unreachable' } };
 }
 
+/** The PWA draws its stored Dashboard before it needs axios. The download counts to the timeout. */
+function importAxios(signal: AbortSignal): Promise<AxiosStatic> {
+  return new Promise((resolve, reject) => {
+    signal.addEventListener('abort', reject);
+    import('axios').then((axiosModule) => resolve(axiosModule.default), reject);
+  });
+}
+
 export function createApiClient(apiUrl: string, network: NetworkMonitor): ApiClient {
-  const http = axios.create({ baseURL: apiUrl, validateStatus: null });
   const pendingRequests = new Set<AbortController>();
 
   async function sendRequest(
@@ -47,7 +54,10 @@ export function createApiClient(apiUrl: string, network: NetworkMonitor): ApiCli
     signal: AbortSignal,
   ): Promise<ApiResult<unknown>> {
     try {
-      const response = await http.request({
+      const axios = await importAxios(signal);
+      const response = await axios.request({
+        baseURL: apiUrl,
+        validateStatus: null,
         method: endpoint.method,
         url: endpoint.path,
         signal,

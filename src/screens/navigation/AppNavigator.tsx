@@ -1,16 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createDrawerNavigator } from '@react-navigation/drawer';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, type ReactElement } from 'react';
-import { Platform } from 'react-native';
-import { AREAS, type Area } from './areas';
+import type { ReactElement } from 'react';
+import { AREAS, listScreenNames, type Area } from './areas';
 import { DrawerMenu } from './DrawerMenu';
 import { TABS_ROUTE } from './linking';
-import { ScreenBoundary } from './ScreenBoundary';
+import { RoutedScreen, usePreloadedScreens } from './RoutedScreen';
 import { TabBar } from './TabBar';
 
 const DRAWER_WIDTH = 272;
-const PRELOAD_DELAY_MS = 500;
 
 const Drawer = createDrawerNavigator();
 const Tabs = createBottomTabNavigator();
@@ -18,12 +16,9 @@ const Stack = createNativeStackNavigator();
 
 function AreaStack({ area }: { area: Area }): ReactElement {
   return (
-    <Stack.Navigator
-      screenOptions={{ headerShown: false, title: area.title }}
-      screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
-    >
-      {area.screens.map(({ name, component }) => (
-        <Stack.Screen key={name} name={name} component={component as () => ReactElement} />
+    <Stack.Navigator screenOptions={{ headerShown: false, title: area.title }}>
+      {listScreenNames(area).map((name) => (
+        <Stack.Screen key={name} name={name} component={RoutedScreen} />
       ))}
     </Stack.Navigator>
   );
@@ -44,18 +39,6 @@ function AreaTabs(): ReactElement {
       ))}
     </Tabs.Navigator>
   );
-}
-
-/** The PWA fetches the other screens once the first is drawn, so that they open without a wait. */
-function usePreloadedScreens(): void {
-  useEffect(() => {
-    if (Platform.OS !== 'web') return;
-    const screens = AREAS.flatMap((area) => area.screens);
-    const preloadScreens = (): void =>
-      void Promise.allSettled(screens.map(async ({ preload }) => preload?.()));
-    const timer = setTimeout(preloadScreens, PRELOAD_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
 }
 
 export function AppNavigator(): ReactElement {

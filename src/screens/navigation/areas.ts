@@ -1,44 +1,23 @@
-import { lazy, type ComponentType } from 'react';
 import type { IconName } from '../../components/Icon';
-import DashboardScreen from '../DashboardScreen';
 import type { ScreenName } from './screenParams';
-
-interface ScreenDefinition {
-  name: ScreenName;
-  /** Relative to the path of the area. */
-  path: string;
-  component: ComponentType<never>;
-  preload?: () => Promise<unknown>;
-}
 
 export interface Area {
   /** The route name of the area's stack, and the first segment of its links. */
   id: string;
-  title: string;
+  /** The area opens on the screen of this name. */
+  title: ScreenName;
   icon: IconName;
   isInTabBar?: boolean;
-  /** The area opens on the first. */
-  screens: [ScreenDefinition, ...ScreenDefinition[]];
-}
-
-function defineLazyScreen<Props>(
-  name: ScreenName,
-  path: string,
-  importScreen: () => Promise<{ default: ComponentType<Props> }>,
-): ScreenDefinition {
-  return { name, path, component: lazy(importScreen), preload: importScreen };
+  /** The other screens of the area, each with its link path below the area's. */
+  detailPaths?: Partial<Record<ScreenName, string>>;
 }
 
 /** Both areas that open a shipment have these, so that Back returns to where the user was. */
-const SHIPMENT_SCREENS = [
-  defineLazyScreen('TraceDetail', ':refType/:reference', () => import('../TraceDetailScreen')),
-  defineLazyScreen(
-    'FreeTime',
-    'free-time/:shipmentId/:containerNumber',
-    () => import('../FreeTimeScreen'),
-  ),
-  defineLazyScreen('OfficeDetail', 'office/:officeId', () => import('../OfficeDetailScreen')),
-];
+const SHIPMENT_PATHS = {
+  TraceDetail: ':refType/:reference',
+  FreeTime: 'free-time/:shipmentId/:containerNumber',
+  OfficeDetail: 'office/:officeId',
+};
 
 export const AREAS: Area[] = [
   {
@@ -46,75 +25,51 @@ export const AREAS: Area[] = [
     title: 'Dashboard',
     icon: 'grid-outline',
     isInTabBar: true,
-    screens: [{ name: 'Dashboard', path: '', component: DashboardScreen }, ...SHIPMENT_SCREENS],
+    detailPaths: SHIPMENT_PATHS,
   },
   {
     id: 'trace',
     title: 'Trace',
     icon: 'search-outline',
     isInTabBar: true,
-    screens: [defineLazyScreen('Trace', '', () => import('../TraceScreen')), ...SHIPMENT_SCREENS],
+    detailPaths: SHIPMENT_PATHS,
   },
   {
     id: 'schedule',
     title: 'Schedule',
     icon: 'calendar-outline',
     isInTabBar: true,
-    screens: [
-      defineLazyScreen('Schedule', '', () => import('../ScheduleScreen')),
-      defineLazyScreen('ScheduleResults', 'results', () => import('../ScheduleResultsScreen')),
-    ],
+    detailPaths: { ScheduleResults: 'results' },
   },
-  {
-    id: 'quotation',
-    title: 'Quotation',
-    icon: 'pricetag-outline',
-    isInTabBar: true,
-    screens: [defineLazyScreen('Quotation', '', () => import('../QuotationScreen'))],
-  },
+  { id: 'quotation', title: 'Quotation', icon: 'pricetag-outline', isInTabBar: true },
   {
     id: 'news',
     title: 'News',
     icon: 'newspaper-outline',
     isInTabBar: true,
-    screens: [
-      defineLazyScreen('News', '', () => import('../NewsScreen')),
-      defineLazyScreen('Article', ':articleId', () => import('../ArticleScreen')),
-    ],
+    detailPaths: { Article: ':articleId' },
   },
   {
     id: 'services',
     title: 'Services',
     icon: 'boat-outline',
-    screens: [
-      defineLazyScreen('Services', '', () => import('../ServicesScreen')),
-      defineLazyScreen('RouteDetail', ':routeId', () => import('../RouteDetailScreen')),
-      defineLazyScreen('ScheduleResults', 'results', () => import('../ScheduleResultsScreen')),
-    ],
+    detailPaths: { RouteDetail: ':routeId', ScheduleResults: 'results' },
   },
   {
     id: 'tariffs',
     title: 'Tariffs',
     icon: 'receipt-outline',
-    screens: [
-      defineLazyScreen('Tariffs', '', () => import('../TariffsScreen')),
-      defineLazyScreen('TariffList', 'charges/:kind', () => import('../TariffListScreen')),
-      defineLazyScreen('ExchangeRate', 'exchange-rate', () => import('../ExchangeRateScreen')),
-    ],
+    detailPaths: { TariffList: 'charges/:kind', ExchangeRate: 'exchange-rate' },
   },
   {
     id: 'offices',
     title: 'Offices',
     icon: 'business-outline',
-    screens: [
-      defineLazyScreen('Offices', '', () => import('../OfficesScreen')),
-      defineLazyScreen('OfficeDetail', ':officeId', () => import('../OfficeDetailScreen')),
-    ],
+    detailPaths: { OfficeDetail: ':officeId' },
   },
-  {
-    id: 'settings',
-    title: 'Settings',
-    icon: 'settings-outline',
-    screens: [defineLazyScreen('Settings', '', () => import('../SettingsScreen'))],
-  },
+  { id: 'settings', title: 'Settings', icon: 'settings-outline' },
 ];
+
+export function listScreenNames({ title, detailPaths = {} }: Area): ScreenName[] {
+  return [title, ...(Object.keys(detailPaths) as ScreenName[])];
+}

@@ -1,16 +1,16 @@
 import type { LinkingOptions, ParamListBase, PathConfig } from '@react-navigation/native';
 import { AREAS, type Area } from './areas';
 
-export const APP_SCHEME_PREFIX = 'fairlead://';
+const APP_SCHEME_PREFIX = 'fairlead://';
 /** The drawer's only route, which holds the tab navigator. */
 export const TABS_ROUTE = 'tabs';
 
-function createAreaPathConfig({ id, screens }: Area): PathConfig<ParamListBase> {
+function createAreaPathConfig({ id, title, detailPaths }: Area): PathConfig<ParamListBase> {
   return {
     path: id,
     // A link to a detail screen gets the area's first screen behind it, so Back always works.
-    initialRouteName: screens[0].name,
-    screens: Object.fromEntries(screens.map(({ name, path }) => [name, path])),
+    initialRouteName: title,
+    screens: { [title]: '', ...detailPaths },
   };
 }
 

@@ -1,6 +1,6 @@
 import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { AREAS } from './areas';
+import { AREAS, listScreenNames } from './areas';
 import { TABS_ROUTE } from './linking';
 import type { ScreenName, ScreenParams } from './screenParams';
 
@@ -15,7 +15,7 @@ export function useOpenScreen(): OpenScreen {
       if (screenIndex === 0) return navigation.dispatch(StackActions.popTo(name, params));
       if (screenIndex > 0) return navigation.dispatch(CommonActions.navigate(name, params));
 
-      const area = AREAS.find(({ screens }) => screens.some((screen) => screen.name === name));
+      const area = AREAS.find((candidate) => listScreenNames(candidate).includes(name));
       const screenParams = { screen: name, params, initial: false, pop: true };
       navigation.dispatch(
         CommonActions.navigate(TABS_ROUTE, { screen: area?.id, params: screenParams }),
