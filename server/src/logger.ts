@@ -8,7 +8,7 @@ interface LoggedError {
 }
 
 /** Omits the message: database and parser errors quote their input, which can be a reference. */
-export function serializeError(error: unknown): LoggedError {
+function serializeError(error: unknown): LoggedError {
   const { constructor, code, stack, cause } = Object(error) as Error & { code?: unknown };
   return {
     type: constructor.name,

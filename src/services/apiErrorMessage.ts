@@ -1,9 +1,7 @@
 import type { ApiError } from './apiClient';
 
-export const OFFLINE_MESSAGE = 'You are offline.';
-
 const MESSAGES: Record<ApiError['kind'], string> = {
-  offline: OFFLINE_MESSAGE,
+  offline: 'You are offline.',
   unreachable: 'Cannot reach the server. Check your connection.',
   timeout: 'The server took too long to answer.',
   cancelled: 'The request was cancelled.',

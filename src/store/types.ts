@@ -10,7 +10,7 @@ export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>;
 
 /** Upgrades a stored value by one format version. */
-export type Migration = (value: unknown) => unknown;
+type Migration = (value: unknown) => unknown;
 
 export interface StoredFormat<Value = unknown> {
   schema: z.ZodType<Value, z.ZodTypeDef, unknown>;

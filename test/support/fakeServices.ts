@@ -28,7 +28,7 @@ function createFakeApi(handlers) {
 }
 
 /** Serves as both RecordStorage and ResponseCache. */
-export function createMemoryStorage(texts = new Map<string, string>()) {
+function createMemoryStorage(texts = new Map<string, string>()) {
   return {
     texts,
     read: jest.fn(async (key) => texts.get(key)),

@@ -3,7 +3,7 @@ import type { LocalDate, OffsetTime } from '@fairlead/domain/common/primitives';
 import moment from 'moment-timezone';
 
 /** Several times faster than moment's format(), which matters to a timetable rebuild. */
-export function formatOffsetTime(epochMs: number, offsetMinutes: number): OffsetTime {
+function formatOffsetTime(epochMs: number, offsetMinutes: number): OffsetTime {
   const wallClock = new Date(epochMs + offsetMinutes * MINUTE_MS).toISOString().slice(0, 19);
   const hours = String(Math.floor(Math.abs(offsetMinutes) / 60)).padStart(2, '0');
   const minutes = String(Math.abs(offsetMinutes) % 60).padStart(2, '0');
