@@ -13,6 +13,7 @@ const PORTS = {
   'Tanger Med': { lat: 35.89, lng: -5.5 },
   Apapa: { lat: 6.44, lng: 3.38 },
   Piraeus: { lat: 37.95, lng: 23.59 },
+  Penang: { lat: 5.41, lng: 100.36 },
   Koper: { lat: 45.56, lng: 13.74 },
 };
 
@@ -46,14 +47,17 @@ test('the path passes through every port in order', () => {
   expect(findSeaPath(ports).filter((point) => ports.includes(point))).toEqual(ports);
 });
 
-test('the path stays at sea where the direct line crosses land', () => {
+test.each([
+  ['Rotterdam', 'Apapa'],
+  ['Penang', 'Shanghai'],
+])('%s to %s stays at sea where the direct line crosses land', (from, to) => {
   const shoreToleranceKm = 40;
-  const path = findSeaPath([PORTS.Rotterdam, PORTS.Apapa]);
+  const path = findSeaPath([PORTS[from], PORTS[to]]);
 
   const overlandPoints = path
     .slice(1)
     .filter((point, index) => !isArcAtSea(path[index], point, shoreToleranceKm));
 
-  expect(isArcAtSea(PORTS.Rotterdam, PORTS.Apapa, shoreToleranceKm)).toBe(false);
+  expect(isArcAtSea(PORTS[from], PORTS[to], shoreToleranceKm)).toBe(false);
   expect(overlandPoints).toEqual([]);
 });

@@ -1,13 +1,11 @@
 import { getDistanceKm, type Coordinates } from '@fairlead/domain/common/coordinates';
 import { LRUCache } from 'lru-cache';
 import TinyQueue from 'tinyqueue';
+import { findApproachNodes, isOpenApproach } from './approaches';
 import { isArcAtSea } from './landMask';
-import { loadLaneNetwork, type LaneNode } from './laneNetwork';
+import type { LaneNode } from './laneNetwork';
 
 const MAX_CACHED_LEGS = 10_000;
-const MAX_APPROACH_KM = 500;
-/** A port's coordinates lie on the shore or a little inland. */
-const APPROACH_LAND_TOLERANCE_KM = 20;
 /** A stretch of lane this many times the direct distance is cut short where the sea is open. */
 const MIN_DETOUR_RATIO = 1.08;
 const MAX_SHORTCUT_KM = 3000;
@@ -20,22 +18,7 @@ interface SearchState {
   previous?: SearchState;
 }
 
-let laneNodes: LaneNode[] | undefined;
 const legCache = new LRUCache<string, Coordinates[]>({ max: MAX_CACHED_LEGS });
-
-/** The nearest node, which may end a lane that leads the wrong way, and those across open water. */
-function findApproachNodes(port: Coordinates): Set<LaneNode> {
-  laneNodes ??= loadLaneNetwork();
-  const approaches = laneNodes.map((node) => ({ node, distanceKm: getDistanceKm(port, node) }));
-  const nearest = approaches.reduce((best, other) =>
-    other.distanceKm < best.distanceKm ? other : best,
-  );
-  const openApproaches = approaches.filter(
-    ({ node, distanceKm }) =>
-      distanceKm < MAX_APPROACH_KM && isArcAtSea(port, node, APPROACH_LAND_TOLERANCE_KM),
-  );
-  return new Set([nearest, ...openApproaches].map(({ node }) => node));
-}
 
 function getWaypoints({ node: { lat, lng }, previous }: SearchState): Coordinates[] {
   return [...(previous ? getWaypoints(previous) : []), { lat, lng }];
@@ -79,8 +62,7 @@ function removeDetours([start, ...remainingPoints]: Coordinates[]): Coordinates[
 }
 
 function findWaypoints(from: Coordinates, to: Coordinates): Coordinates[] {
-  const isNeighbor = getDistanceKm(from, to) < MAX_APPROACH_KM;
-  if (isNeighbor && isArcAtSea(from, to, APPROACH_LAND_TOLERANCE_KM)) return [];
+  if (isOpenApproach(from, to)) return [];
   const key = [from.lat, from.lng, to.lat, to.lng].join();
   const waypoints = legCache.get(key) ?? removeDetours(findShortestLane(from, to));
   legCache.set(key, waypoints);
