@@ -1,7 +1,8 @@
-import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
+import { addNetworkStateListener, getNetworkStateAsync, NetworkStateType } from 'expo-network';
 
 export interface NetworkMonitor {
   isOnline(): Promise<boolean>;
+  isCellular(): Promise<boolean>;
   /** Returns the function that unsubscribes. */
   onReconnect(handleReconnect: () => void): () => void;
 }
@@ -24,6 +25,7 @@ export function createNetworkMonitor(): NetworkMonitor {
       if (!isConnected) wasOffline = true;
       return isConnected;
     },
+    isCellular: async () => (await getNetworkStateAsync()).type === NetworkStateType.CELLULAR,
     onReconnect(handleReconnect) {
       reconnectHandlers.add(handleReconnect);
       return () => reconnectHandlers.delete(handleReconnect);

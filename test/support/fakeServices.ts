@@ -44,7 +44,11 @@ export function createFakeServices(apiHandlers = {}, overrides = {}) {
   return {
     config: { apiUrl: 'https://app.example.com/api', portalSignInOrigins: [], hasMapsKey: false },
     api: createFakeApi(apiHandlers),
-    network: { isOnline: jest.fn(async () => true), onReconnect: jest.fn(() => () => {}) },
+    network: {
+      isOnline: jest.fn(async () => true),
+      isCellular: jest.fn(async () => false),
+      onReconnect: jest.fn(() => () => {}),
+    },
     recordStorage: createMemoryStorage(),
     responseCache: createMemoryStorage(),
     imageCache: {
