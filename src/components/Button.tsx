@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../theme/tokens';
 import { createStylesHook, type ForegroundColor } from '../theme/useTheme';
 import { Icon, type IconName } from './Icon';
@@ -15,7 +16,7 @@ interface ButtonProps {
   icon?: IconName;
   isBusy?: boolean;
   disabled?: boolean;
-  /** Shares a wrapping `Row` equally with the other buttons in it. */
+  /** Takes half of a wrapping `Row`, or a whole line when a label needs more than half. */
   fill?: boolean;
   'aria-label'?: string;
 }
@@ -39,13 +40,13 @@ export function Button({
 }: ButtonProps): ReactElement {
   const styles = useStyles();
   const color = LABEL_COLORS[variant];
-  return (
+  const button = (
     <Touchable
       aria-label={label}
       {...touchableProps}
       aria-busy={isBusy}
       disabled={disabled || isBusy}
-      style={[styles.button, styles[variant], fill && styles.fill]}
+      style={[styles.button, styles[variant], fill && styles.compact]}
     >
       {isBusy ? <Spinner color={color} /> : icon && <Icon name={icon} size={18} color={color} />}
       <Text weight="semibold" color={color} style={styles.label}>
@@ -53,6 +54,7 @@ export function Button({
       </Text>
     </Touchable>
   );
+  return fill ? <View style={styles.halfRow}>{button}</View> : button;
 }
 
 const useStyles = createStylesHook((theme) => ({
@@ -66,7 +68,15 @@ const useStyles = createStylesHook((theme) => ({
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.control,
   },
-  fill: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
+  // Yoga has no calc(), so the negative margins subtract the row's gap from the two halves.
+  halfRow: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '49.9%',
+    marginHorizontal: -SPACING.sm / 4,
+    paddingHorizontal: SPACING.sm / 4,
+  },
+  compact: { paddingHorizontal: SPACING.sm },
   label: { flexShrink: 1, textAlign: 'center' },
   primary: { backgroundColor: theme.accent },
   tinted: { backgroundColor: theme.tones.accent.tint },

@@ -9,10 +9,16 @@ interface DateFieldProps {
   label: string;
   value?: LocalDate;
   onChange: (date: LocalDate) => void;
-  /** The limits guide the picker. The caller still validates: iOS can confirm a date outside. */
+  /** The limits apply to the picker only, so the caller still validates `value`. */
   minDate?: LocalDate;
   maxDate?: LocalDate;
   error?: string;
+}
+
+/** Without this, the iOS picker would show the nearest allowed date but confirm `date`. */
+function clampDate(date: LocalDate, minDate = date, maxDate = date): LocalDate {
+  if (date < minDate) return minDate;
+  return date > maxDate ? maxDate : date;
 }
 
 /** Keep it out of sheets: iOS does not show the picker's modal beside another. */
@@ -39,7 +45,7 @@ export function DateField({
         {...limits}
         title={label}
         isOpen={isOpen}
-        date={value ?? getDeviceToday()}
+        date={clampDate(value ?? getDeviceToday(), limits.minDate, limits.maxDate)}
         onCancel={() => setIsOpen(false)}
         onConfirm={(date) => {
           setIsOpen(false);

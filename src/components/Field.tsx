@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform, type StyleProp, type ViewStyle } from 'react-native';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../theme/tokens';
 import { createStylesHook } from '../theme/useTheme';
 import { Column } from './Layout';
@@ -13,6 +13,12 @@ interface FieldProps {
 
 /** A control with its label above and its error below. */
 export function Field({ label, error, children }: FieldProps): ReactElement {
+  // iOS has no live regions.
+  useEffect(() => {
+    if (error !== undefined && Platform.OS === 'ios')
+      AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
+
   return (
     <Column gap="xs">
       {label !== undefined && (

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 import { SPACING, TOUCH_TARGET_SIZE } from '../theme/tokens';
+import { useIsLargeText } from '../theme/useFontScale';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';
@@ -22,9 +23,10 @@ export function ListRow({
   onPress,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const content = (
     <>
-      {icon && <Icon name={icon} color="accent" />}
+      {icon && !isLargeText && <Icon name={icon} color="accent" />}
       <Column fill>
         <Text weight="medium">{title}</Text>
         {subtitle !== undefined && (

@@ -42,7 +42,7 @@ export function MonthCalendar({
           label="Previous month"
           onPress={() => setMonthOffset(monthOffset - 1)}
         />
-        <Text variant="heading" aria-live="polite">
+        <Text variant="heading" aria-live="polite" style={styles.monthName}>
           {month.format('MMMM YYYY')}
         </Text>
         <IconButton
@@ -85,6 +85,7 @@ export function MonthCalendar({
 }
 
 const useStyles = createStylesHook((theme) => ({
+  monthName: { flex: 1, textAlign: 'center' },
   grid: { flexDirection: 'row', flexWrap: 'wrap', minHeight: GRID_ROW_COUNT * TOUCH_TARGET_SIZE },
   cell: {
     width: `${100 / WEEKDAYS.length}%`,

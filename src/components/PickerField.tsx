@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../theme/tokens';
+import { useIsLargeText } from '../theme/useFontScale';
 import { Field, useFieldBoxStyle } from './Field';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -26,11 +27,17 @@ export function PickerField({
   trailing,
   error,
 }: PickerFieldProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const text = valueText ?? placeholder;
   return (
     <Field label={label} error={error}>
-      <Touchable aria-label={`${label}: ${text}`} onPress={onPress} style={useFieldBoxStyle(error)}>
-        {icon && <Icon name={icon} size={18} color="muted" />}
+      <Touchable
+        aria-label={`${label}: ${text}`}
+        accessibilityHint={error}
+        onPress={onPress}
+        style={useFieldBoxStyle(error)}
+      >
+        {icon && !isLargeText && <Icon name={icon} size={18} color="muted" />}
         <Text variant="input" color={valueText ? 'text' : 'muted'} style={styles.value}>
           {text}
         </Text>

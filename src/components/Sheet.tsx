@@ -1,12 +1,28 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  AccessibilityInfo,
+  Animated,
+  Easing,
+  Platform,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../theme/tokens';
+import { MAX_CONTENT_WIDTH, NO_FOCUS_RING, RADIUS, SPACING } from '../theme/tokens';
 import { createStylesHook } from '../theme/useTheme';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
+import { useFocusRestoration } from './useFocus';
+
+const SLIDE_DISTANCE = 96;
+const SLIDE_DURATION_MS = 240;
 
 interface SheetProps {
   title: string;
@@ -17,16 +33,36 @@ interface SheetProps {
   children: ReactNode;
 }
 
-export function Sheet({
+/** Modal's own "slide" animation would move the backdrop along with the sheet. */
+function useSlideOffset(): Animated.Value {
+  const [offset] = useState(() => new Animated.Value(SLIDE_DISTANCE));
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then((isMotionReduced) =>
+      Animated.timing(offset, {
+        toValue: 0,
+        duration: isMotionReduced ? 0 : SLIDE_DURATION_MS,
+        easing: Easing.out(Easing.cubic),
+        useNativeDriver: Platform.OS !== 'web',
+      }).start(),
+    );
+  }, [offset]);
+  return offset;
+}
+
+function OpenSheet({
   title,
-  isOpen,
   onClose,
   toolbar,
   children,
-}: SheetProps): ReactElement | null {
+}: Omit<SheetProps, 'isOpen'>): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  if (!isOpen) return null;
+  const translateY = useSlideOffset();
+  useFocusRestoration();
+
+  // A link or the browser's Back button can change the screen under the modal.
+  const navigation = use(NavigationContext);
+  useEffect(() => navigation?.addListener('blur', () => onClose()), [navigation, onClose]);
 
   return (
     <Modal
@@ -37,13 +73,16 @@ export function Sheet({
       animationType="fade"
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+      {/* With `tabIndex`, a browser focuses this view first, and not the hidden Pressable. */}
+      <KeyboardAvoidingView tabIndex={-1} behavior="padding" style={styles.backdrop}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View
+        <Animated.View
+          onAccessibilityEscape={onClose}
           style={[
             styles.sheet,
             toolbar !== undefined && styles.fullHeight,
             { marginTop: insets.top + SPACING.xxl, paddingBottom: insets.bottom },
+            { transform: [{ translateY }] },
           ]}
         >
           <Row style={styles.header}>
@@ -56,12 +95,16 @@ export function Sheet({
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
-        </View>
+        </Animated.View>
       </KeyboardAvoidingView>
       {/* A modal covers the app's own toast host. */}
       <ToastHost />
     </Modal>
   );
+}
+
+export function Sheet({ isOpen, ...sheetProps }: SheetProps): ReactElement | null {
+  return isOpen ? <OpenSheet {...sheetProps} /> : null;
 }
 
 const useStyles = createStylesHook((theme) => ({
@@ -70,6 +113,7 @@ const useStyles = createStylesHook((theme) => ({
     alignItems: 'center',
     justifyContent: 'flex-end',
     backgroundColor: theme.backdrop,
+    ...NO_FOCUS_RING,
   },
   sheet: {
     flexShrink: 1,

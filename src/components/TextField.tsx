@@ -1,6 +1,12 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { SPACING, TOUCH_TARGET_SIZE, TYPOGRAPHY } from '../theme/tokens';
+import {
+  BROWSER_FONT_SCALE,
+  NO_FOCUS_RING,
+  SPACING,
+  TOUCH_TARGET_SIZE,
+  TYPOGRAPHY,
+} from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import { Field, useFieldBoxStyle } from './Field';
 import { Icon, type IconName } from './Icon';
@@ -38,6 +44,7 @@ export function TextField({
           {...inputProps}
           aria-label={label}
           aria-invalid={error !== undefined}
+          accessibilityHint={error}
           placeholderTextColor={theme.muted}
           keyboardAppearance={theme.scheme}
           onFocus={() => setIsFocused(true)}
@@ -61,10 +68,9 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET_SIZE,
     paddingHorizontal: 0,
     paddingVertical: SPACING.sm,
-    fontSize: TYPOGRAPHY.input.fontSize,
+    fontSize: TYPOGRAPHY.input.fontSize * BROWSER_FONT_SCALE,
     fontFamily: TYPOGRAPHY.input.fontFamily,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
+    ...NO_FOCUS_RING,
   },
   leading: { marginLeft: -SPACING.md, marginRight: -SPACING.sm },
   trailing: { marginLeft: -SPACING.sm, marginRight: -SPACING.md },

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { THEMES } from '../theme/colors';
 import { MAX_CONTENT_WIDTH, SPACING } from '../theme/tokens';
-import { createStylesHook } from '../theme/useTheme';
+import { createStylesHook, ThemeContext, useTheme } from '../theme/useTheme';
 import type { ToastAction } from '../utils/toast';
 import { Button } from './Button';
 import { Card } from './Card';
@@ -49,8 +50,15 @@ const TOAST_CONFIG: ToastConfig = {
   error: (toast) => <ToastMessage {...toast} />,
 };
 
+/** Toasts use the opposite theme, so that they stand out from the cards under them. */
 export function ToastHost(): ReactElement {
-  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + TOP_OFFSET} />;
+  const { top } = useSafeAreaInsets();
+  const inverseTheme = useTheme().scheme === 'dark' ? THEMES.light : THEMES.dark;
+  return (
+    <ThemeContext value={inverseTheme}>
+      <Toast config={TOAST_CONFIG} topOffset={top + TOP_OFFSET} />
+    </ThemeContext>
+  );
 }
 
 const useStyles = createStylesHook((theme) => ({
@@ -60,7 +68,6 @@ const useStyles = createStylesHook((theme) => ({
     maxWidth: MAX_CONTENT_WIDTH,
     marginHorizontal: SPACING.lg,
     paddingVertical: 0,
-    borderColor: theme.muted,
     boxShadow: `0 8px 24px -8px ${theme.backdrop}`,
   },
   message: { flexShrink: 1, paddingVertical: SPACING.md },

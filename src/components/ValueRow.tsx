@@ -10,6 +10,7 @@ interface ValueRowProps {
   color?: ForegroundColor;
 }
 
+/** A value that does not fit beside its label moves to the next line. */
 export function ValueRow({ label, value, color }: ValueRowProps): ReactElement {
   return (
     <View style={styles.row}>
@@ -24,7 +25,7 @@ export function ValueRow({ label, value, color }: ValueRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.md },
-  label: { maxWidth: '55%' },
-  value: { flex: 1, textAlign: 'right' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
+  label: { flexShrink: 1 },
+  value: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
 });

@@ -4,6 +4,14 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as cons
 export const RADIUS = { control: 8, card: 12, sheet: 20, full: 999 } as const;
 export const TOUCH_TARGET_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 640;
+export const NO_FOCUS_RING = { outlineStyle: 'solid', outlineWidth: 0 } as const;
+
+const DEFAULT_BROWSER_FONT_SIZE = 16;
+/** React Native Web sizes text in pixels, which ignore the browser's text size setting. */
+export const BROWSER_FONT_SCALE =
+  Platform.OS === 'web'
+    ? parseFloat(getComputedStyle(document.documentElement).fontSize) / DEFAULT_BROWSER_FONT_SIZE
+    : 1;
 
 /** A browser draws with the system font until Inter has downloaded. */
 function getFontFamily(fontName: string): string {

@@ -1,4 +1,4 @@
-import { createDateFormatter } from './dateFormat';
+import { createDateFormatter, DATE_FORMATS, preventDateLineBreaks } from './dateFormat';
 
 const { formatDateTime, formatShortDate } = createDateFormatter('D MMM YYYY');
 
@@ -23,4 +23,16 @@ test.each([
   ['2026-01-27', '27 Jan 2026'],
 ])('the short form of %s is %s', (date, expected) => {
   expect(formatShortDate(date)).toBe(expected);
+});
+
+test.each(DATE_FORMATS)('a date and time in %s cannot break across lines', (dateFormat) => {
+  const formatter = createDateFormatter(dateFormat);
+  const time = '2027-01-05T06:40:00+01:00';
+  const text = `From ${formatter.formatShortDateTime(time)} to ${formatter.formatDateTime(time)}`;
+
+  expect(preventDateLineBreaks(text).split(' ')).toHaveLength(4);
+});
+
+test('text without a date keeps its spaces', () => {
+  expect(preventDateLineBreaks('12 Marine Drive, 2 of 3')).toBe('12 Marine Drive, 2 of 3');
 });

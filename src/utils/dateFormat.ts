@@ -56,6 +56,19 @@ function parseWallClock(value: string): Moment {
   return moment.utc(value.slice(0, 'YYYY-MM-DDTHH:mm'.length));
 }
 
+const MONTH_PATTERN = `(?:${moment.monthsShort().join('|')})`;
+const NAMED_DATE_PATTERN = `(?:\\d{1,2} ${MONTH_PATTERN}|${MONTH_PATTERN} \\d{1,2})(?:,? \\d{4})?`;
+const NUMERIC_DATE_PATTERN = '\\d{2}/\\d{2}/\\d{4}|\\d{4}-\\d{2}-\\d{2}';
+const DATE_TIME_REGEX = new RegExp(
+  `\\b(?:${NAMED_DATE_PATTERN}|${NUMERIC_DATE_PATTERN})(?:, \\d{2}:\\d{2})?\\b`,
+  'g',
+);
+
+/** Gives each date in `text` no-break spaces. For display only: shared text keeps plain spaces. */
+export function preventDateLineBreaks(text: string): string {
+  return text.replace(DATE_TIME_REGEX, (date) => date.replaceAll(' ', '\u00A0'));
+}
+
 export function toDeviceDate(date: Date): LocalDate {
   return moment(date).format(LOCAL_DATE_FORMAT);
 }
