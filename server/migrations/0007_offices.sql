@@ -1,7 +1,7 @@
 CREATE TABLE "offices" (
 	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY,
 	"name" text NOT NULL,
-	"country" text NOT NULL,
+	"country" country_code NOT NULL,
 	"city" text NOT NULL,
 	"address" text NOT NULL,
 	"phone" text NOT NULL,
@@ -14,7 +14,6 @@ CREATE TABLE "offices" (
 	CONSTRAINT city_must_not_be_blank CHECK (city ~ '\S'),
 	CONSTRAINT address_must_not_be_blank CHECK (address ~ '\S'),
 	CONSTRAINT hours_must_not_be_blank CHECK (hours ~ '\S'),
-	CONSTRAINT country_must_be_two_capital_letters CHECK (country ~ '^[A-Z]{2}$'),
 	CONSTRAINT phone_must_be_one_number_with_plus_and_country_code CHECK (phone ~ '^\+[1-9]([ ().-]*[0-9]){6,15}$'),
 	CONSTRAINT email_must_be_one_address CHECK (email ~ '^[^@\s,;:<>]+@[[:alnum:]-]+(\.[[:alnum:]-]+)+$'),
 	CONSTRAINT lat_must_be_between_minus_90_and_90 CHECK (lat BETWEEN -90 AND 90),

@@ -44,7 +44,8 @@ test('an edit shows in the next response', async () => {
 
 test.each([
   [{ name: ' ' }, 'name_must_not_be_blank'],
-  [{ country: 'Brazil' }, 'country_must_be_two_capital_letters'],
+  [{ country: 'Brazil' }, 'country_must_be_an_iso_3166_code_in_capitals'],
+  [{ country: 'UK' }, 'country_must_be_an_iso_3166_code_in_capitals'],
   [{ phone: '020 7946 0100' }, 'phone_must_be_one_number_with_plus_and_country_code'],
   [{ phone: '+44 20 7946 0100 ext. 2' }, 'phone_must_be_one_number_with_plus_and_country_code'],
   [{ email: 'a@example.com; b@example.com' }, 'email_must_be_one_address'],

@@ -14,6 +14,8 @@ const DEMURRAGE = {
   day_counting: 'CALENDAR',
 };
 
+const DECIMALS_CONSTRAINT = 'amount_must_not_have_more_decimals_than_its_currency';
+
 let database;
 let server;
 
@@ -161,9 +163,14 @@ describe('constraints', () => {
     ['valid_to_must_not_be_before_valid_from', { valid_to: '2019-12-31' }],
     ['year_must_be_1990_to_2199', { valid_to: 'infinity' }],
     ['currency_must_be_three_capital_letters', { currency: 'usd' }],
-    ['country_must_be_two_capital_letters', { country: 'NLD' }],
-    ['amount_must_be_zero_or_more', { amount: -1 }],
-    ['amount_must_be_zero_or_more', { amount: 'NaN' }],
+    ['country_must_be_an_iso_3166_code_in_capitals', { country: 'NLD' }],
+    ['country_must_be_an_iso_3166_code_in_capitals', { country: 'UK' }],
+    [DECIMALS_CONSTRAINT, { amount: '12.345' }],
+    [DECIMALS_CONSTRAINT, { amount: '1.650', currency: 'DKK' }],
+    [DECIMALS_CONSTRAINT, { amount: '18.000', currency: 'JPY' }],
+    [DECIMALS_CONSTRAINT, { amount: '1800.5', currency: 'JPY' }],
+    ['amount_must_be_zero_to_a_billion', { amount: -1 }],
+    ['amount_must_be_zero_to_a_billion', { amount: 'NaN' }],
     ['port_must_be_a_known_location', { port: 'NLXXX' }],
     ['port_must_be_in_the_country', { country: 'BE', port: 'NLRTM' }],
     ['clock_free_days_and_day_counting_must_be_set_together', { ...DEMURRAGE, free_days: null }],
@@ -179,6 +186,28 @@ describe('constraints', () => {
     await expect(insertTariff({ name: 'emissions ', valid_from: '2027-03-31' })).rejects.toThrow(
       'validity_must_not_overlap_the_same_charge',
     );
+  });
+
+  test('a trade spelled with another dash or case is the same trade', async () => {
+    await insertTariff({ trade: 'Asia–North Europe' });
+
+    await expect(insertTariff({ trade: 'Asia - north Europe' })).rejects.toThrow(
+      'validity_must_not_overlap_the_same_charge',
+    );
+  });
+
+  test.each([
+    { amount: '12.345', currency: 'KWD' },
+    { amount: '18000.00', currency: 'JPY' },
+    { amount: '4.125', unit: 'PERCENT' },
+  ])('%j is stored unchanged', async (overrides) => {
+    expect(await insertTariff(overrides)).toMatchObject(overrides);
+  });
+
+  test("a tier cannot have more decimals than its tariff's currency", async () => {
+    const { id } = await insertTariff({ ...DEMURRAGE, currency: 'JPY' });
+
+    await expect(insertTier(id, 15, 80.5)).rejects.toThrow(DECIMALS_CONSTRAINT);
   });
 
   test('a combined clock cannot overlap a separate clock of the same scope', async () => {

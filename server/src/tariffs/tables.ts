@@ -32,7 +32,7 @@ export const tariffs = pgTable('tariffs', {
   direction: text().$type<Direction>(),
   port: text(),
   containerType: text().$type<ContainerType>(),
-  amount: numeric({ precision: 12, scale: 3, mode: 'number' }).notNull(),
+  amount: numeric({ mode: 'number' }).notNull(),
   currency: text().notNull(),
   unit: text().notNull(),
   validFrom: date().notNull(),
@@ -47,7 +47,7 @@ export const tariffTiers = pgTable(
   {
     tariffId: integer().notNull(),
     fromDay: integer().notNull(),
-    amount: numeric({ precision: 12, scale: 3, mode: 'number' }).notNull(),
+    amount: numeric({ mode: 'number' }).notNull(),
   },
   (table) => [
     primaryKey({ name: 'two_tiers_start_on_one_day', columns: [table.tariffId, table.fromDay] }),
