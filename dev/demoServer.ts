@@ -5,7 +5,7 @@ import { startServer, type RunningServer } from '../server/src/server';
 import type { Settings } from '../server/src/settings';
 import { createCrossOriginRouter } from './crossOriginRouter';
 import { seedDemoCarrier } from './demo/demoCarrier';
-import { runDemoFeeds } from './demo/feeds';
+import { runDemoFeeds } from './demo/feeds/feeds';
 import { prepareDevDatabase } from './devDatabase';
 
 /** The real server on the development database, with the demo carrier feeding it. */

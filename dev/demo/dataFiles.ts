@@ -4,7 +4,7 @@ import Papa from 'papaparse';
 import type { z } from 'zod';
 
 export function readDataFile(fileName: string): string {
-  return readFileSync(path.join(__dirname, fileName), 'utf-8');
+  return readFileSync(path.join(__dirname, 'data', fileName), 'utf-8');
 }
 
 export function readCsvRows<Row>(

@@ -1,13 +1,14 @@
 import { DAY_MS, MINUTE_MS } from '@fairlead/domain/common/calendar';
+import { isDueThisWeek } from '@fairlead/domain/shipments/arrival';
 import { FEATURE_ROUTERS } from '../../server/src/featureRouters';
 import { getZonedDate } from '../../server/src/time/zonedTime';
 import { createContainerNumber, createEventBuilder } from '../../test/support/dcsaEvents';
 import { createTestDatabase, type TestDatabase } from '../../test/support/testDatabase';
 import { startTestServer, type TestServer } from '../../test/support/testServer';
 import { waitUntil } from '../../test/support/waitUntil';
-import { createDemoClock } from './clock';
+import { createDemoClock } from './feeds/clock';
 import { seedDemoCarrier } from './demoCarrier';
-import { updateFeeds } from './feeds';
+import { updateFeeds } from './feeds/feeds';
 import { DEMO_SHIPMENTS } from './shipments';
 
 const NOW = new Date();
@@ -15,6 +16,7 @@ const NOW = new Date();
 const EXPECTED_STATUSES: Record<keyof typeof DEMO_SHIPMENTS, string> = {
   timeLapse: 'BOOKED',
   delayedInTransit: 'IN_TRANSIT',
+  arrivingTomorrow: 'IN_TRANSIT',
   nearLastFreeDay: 'DISCHARGED',
   reeferGatedIn: 'GATE_IN',
   bookedWithoutContainer: 'BOOKED',
@@ -67,6 +69,12 @@ describe('a newly seeded demo carrier', () => {
 
   test('has shipments in every status', async () => {
     expect(await traceStatuses()).toEqual(EXPECTED_STATUSES);
+  });
+
+  test('has a vessel arrival that is due this week', async () => {
+    const shipment = await traceReference(DEMO_SHIPMENTS.arrivingTomorrow.booking);
+
+    expect(isDueThisWeek(shipment, NOW)).toBe(true);
   });
 
   test('has a shipment with three containers, a hub and a rail leg', async () => {

@@ -1,10 +1,10 @@
 import type { Database } from '../../server/src/db/database';
-import { seedFeeds } from './feeds';
+import { seedFeeds } from './feeds/feeds';
 import { seedNews } from './news';
 import { seedOffices } from './offices';
-import { seedRates } from './rates';
+import { seedRates } from './prices/rates';
 import { seedNetwork } from './seedNetwork';
-import { seedTariffs } from './tariffs';
+import { seedTariffs } from './prices/tariffs';
 
 /** Dates the demo carrier from `now`. It can run again later, and keeps the rows of others. */
 export async function seedDemoCarrier(db: Database, now: Date): Promise<void> {

@@ -1,23 +1,21 @@
-import { readFile } from 'node:fs/promises';
-import path from 'node:path';
-import Papa from 'papaparse';
+import { officeSchema } from '@fairlead/domain/offices/office';
+import { z } from 'zod';
 import type { Queryable } from '../../server/src/db/database';
 import { offices } from '../../server/src/offices/tables';
+import { readCsvRows } from './dataFiles';
 
-/** The addresses and phone numbers are fictional. */
-const OFFICES_FILE = path.join(__dirname, 'offices.csv');
+/** A semicolon marks a line break, so that each office takes one line of the file. */
+const multilineTextSchema = z.string().transform((text) => text.replaceAll('; ', '\n'));
 
-/** Adds the demo offices that are missing and leaves edited ones as they are. */
+const officeRowSchema = officeSchema.omit({ id: true, countryName: true }).extend({
+  address: multilineTextSchema,
+  hours: multilineTextSchema,
+  lat: z.coerce.number(),
+  lng: z.coerce.number(),
+});
+
+/** The addresses and phone numbers are fictional. Existing offices are left as they are. */
 export async function seedOffices(db: Queryable): Promise<void> {
-  const { data: rows } = Papa.parse<typeof offices.$inferInsert>(
-    await readFile(OFFICES_FILE, 'utf8'),
-    {
-      header: true,
-      skipEmptyLines: true,
-      dynamicTyping: { lat: true, lng: true },
-      // A semicolon marks a line break, so that each office takes one line of the file.
-      transform: (value) => value.replaceAll('; ', '\n'),
-    },
-  );
+  const rows = readCsvRows('offices.csv', officeRowSchema);
   await db.insert(offices).values(rows).onConflictDoNothing({ target: offices.name });
 }

@@ -57,6 +57,16 @@ export const DEMO_SHIPMENTS = {
     inlandDestination: 'DEMUC',
     readyDay: -18,
   },
+  arrivingTomorrow: {
+    description: 'Arrives at Felixstowe tomorrow: free time is a forecast',
+    booking: '48115628',
+    billOfLading: 'DEMONGB2605628',
+    containers: createContainerNumbers(265_430, 2),
+    isoType: '45G1',
+    origin: 'CNNGB',
+    seaLegs: [{ service: 'NE2', to: 'GBFXT' }],
+    readyDay: -27,
+  },
   nearLastFreeDay: {
     description: 'Discharged at Rotterdam: the last free day is tomorrow',
     booking: '48120937',

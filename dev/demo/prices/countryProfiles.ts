@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { readCsvRows } from './dataFiles';
+import { readCsvRows } from '../dataFiles';
 
 const countryProfileSchema = z.object({
   country: z.string(),
@@ -15,7 +15,7 @@ const countryProfileSchema = z.object({
 });
 export type CountryProfile = z.infer<typeof countryProfileSchema>;
 
-export const COUNTRY_PROFILES = readCsvRows('tariffsByCountry.csv', countryProfileSchema);
+export const COUNTRY_PROFILES = readCsvRows('countryProfiles.csv', countryProfileSchema);
 
 /** Rounded to two significant digits, as in a published price list. */
 export function toLocalPrice(dollars: number, profile: CountryProfile): number {

@@ -1,4 +1,4 @@
-import { DEMO_SERVICES } from './network';
+import { DEMO_SERVICES } from '../network';
 import type { CallTime, PortCall } from './timetable';
 
 function createTimestamps(eventTypeCode: string, time: CallTime, nowMs: number): object[] {

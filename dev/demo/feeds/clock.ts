@@ -1,4 +1,4 @@
-import { getStartOfDayMs, getZonedDate } from '../../server/src/time/zonedTime';
+import { getStartOfDayMs, getZonedDate } from '../../../server/src/time/zonedTime';
 
 /** Rotterdam's zone, so that free time there has the same days left at any hour. */
 const CARRIER_TIME_ZONE = 'Europe/Amsterdam';

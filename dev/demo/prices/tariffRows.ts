@@ -2,8 +2,8 @@ import { LOCAL_DATE_FORMAT } from '@fairlead/domain/common/calendar';
 import { containerTypeSchema, type ContainerType } from '@fairlead/domain/common/containerType';
 import { directionSchema, type ClockKind } from '@fairlead/domain/tariffs/tariff';
 import moment from 'moment';
-import type { tariffs } from '../../server/src/tariffs/tables';
-import { toLocalPrice, type CountryProfile } from './tariffsByCountry';
+import type { tariffs } from '../../../server/src/tariffs/tables';
+import { toLocalPrice, type CountryProfile } from './countryProfiles';
 
 type TariffRow = typeof tariffs.$inferInsert;
 type ChargeFields = Pick<TariffRow, 'name' | 'unit' | 'amount'> & Partial<TariffRow>;

@@ -1,7 +1,12 @@
-import type { Queryable } from '../../server/src/db/database';
-import { holidays, tariffs, tariffTiers, workingCalendars } from '../../server/src/tariffs/tables';
-import { COUNTRY_PROFILES } from './tariffsByCountry';
-import { createTariffRows } from './tariffsCharges';
+import type { Queryable } from '../../../server/src/db/database';
+import {
+  holidays,
+  tariffs,
+  tariffTiers,
+  workingCalendars,
+} from '../../../server/src/tariffs/tables';
+import { COUNTRY_PROFILES } from './countryProfiles';
+import { createTariffRows } from './tariffRows';
 
 const FIXED_HOLIDAYS = [
   { country: 'CA', monthAndDay: '01-01', name: "New Year's Day" },

@@ -2,10 +2,10 @@ import { addDays, LOCAL_DATE_FORMAT } from '@fairlead/domain/common/calendar';
 import type { LocalDate } from '@fairlead/domain/common/primitives';
 import { directionSchema } from '@fairlead/domain/tariffs/tariff';
 import moment from 'moment';
-import type { Queryable } from '../../server/src/db/database';
-import { ecbRates, exchangeRates } from '../../server/src/rates/tables';
-import { DEMO_LOCATIONS } from './network';
-import { COUNTRY_PROFILES } from './tariffsByCountry';
+import type { Queryable } from '../../../server/src/db/database';
+import { ecbRates, exchangeRates } from '../../../server/src/rates/tables';
+import { DEMO_LOCATIONS } from '../network';
+import { COUNTRY_PROFILES } from './countryProfiles';
 
 const WEEK_OFFSETS = [-6, -5, -4, -3, -2, -1, 0, 1, 2];
 const REFERENCE_DAY_COUNT = 60;

@@ -1,7 +1,7 @@
-import { insertRow } from '../../test/support/insertRow';
-import { createTestDatabase } from '../../test/support/testDatabase';
+import { insertRow } from '../../../test/support/insertRow';
+import { createTestDatabase } from '../../../test/support/testDatabase';
 import { seedRates } from './rates';
-import { seedLocations } from './seedNetwork';
+import { seedLocations } from '../seedNetwork';
 import { seedTariffs } from './tariffs';
 
 let database;

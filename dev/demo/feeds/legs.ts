@@ -1,8 +1,8 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@fairlead/domain/common/calendar';
 import type { TransportMode } from '@fairlead/domain/common/transportMode';
 import moment from 'moment-timezone';
-import { DEMO_INLAND_LINKS, getTimeZone } from './network';
-import type { DemoShipment } from './shipments';
+import { DEMO_INLAND_LINKS, getTimeZone } from '../network';
+import type { DemoShipment } from '../shipments';
 import type { PortCall } from './timetable';
 
 const CONNECTION_MS = 36 * HOUR_MS;
