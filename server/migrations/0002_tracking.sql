@@ -37,7 +37,7 @@ CREATE TABLE "shipments" (
 	"anchor_event_digest" text COLLATE "C",
 	"journey_digest" text,
 	"location_revision" bigint NOT NULL,
-	"response_body" text NOT NULL
+	"response_body" bytea NOT NULL
 );
 --> statement-breakpoint
 CREATE INDEX "shipments_reference_key_index" ON "shipments" USING btree ("reference_key");
@@ -47,6 +47,7 @@ COMMENT ON COLUMN shipments.is_current IS 'A lookup by reference finds this row.
 COMMENT ON COLUMN shipments.anchor_event_digest IS 'For a container: the id stays with whichever journey holds this event.';
 COMMENT ON COLUMN shipments.journey_digest IS 'For a container: a hash of the journey that response_body was derived from.';
 COMMENT ON COLUMN shipments.location_revision IS 'The location_revision whose names and time zones response_body uses.';
+COMMENT ON COLUMN shipments.response_body IS 'The JSON that /trace answers, compressed with gzip.';
 --> statement-breakpoint
 CREATE TABLE "location_revision" (
 	"revision" bigint NOT NULL

@@ -1,5 +1,5 @@
 import { createReferenceKey, type ReferenceKey } from '@fairlead/domain/tracking/referenceKey';
-import type { TrackingEvent } from '@fairlead/domain/tracking/trackingEvent';
+import type { EventContent, TrackingEvent } from '@fairlead/domain/tracking/trackingEvent';
 import { sql } from 'drizzle-orm';
 import type { Queryable } from '../db/database';
 import { splitIntoBatches } from '../imports/batches';
@@ -15,7 +15,7 @@ interface EventRow {
   position: number;
   referenceKey: ReferenceKey;
   digest: string;
-  content: string;
+  content: EventContent;
   reportedAt: Date;
 }
 
@@ -41,8 +41,8 @@ function* generateEventRows(events: FeedEvent[], receivedAt: Date): Generator<Ev
       Math.min(receivedAt.getTime(), createdAt ? Date.parse(createdAt) : Infinity),
     );
     for (const { containerNumber, documents } of links) {
-      const content = JSON.stringify({ containerNumber, documents, ...details });
-      const digest = computeDigest(content);
+      const content = { containerNumber, documents, ...details };
+      const digest = computeDigest(JSON.stringify(content));
       const keys = containerNumber ? [createReferenceKey('CONTAINER', containerNumber)] : documents;
       for (const referenceKey of keys) {
         yield { position, referenceKey, digest, content, reportedAt };
@@ -60,9 +60,9 @@ async function upsertEventRows(
   const result = await db.execute<{ digest: string }>(sql`
     with input as (
       select distinct on ("referenceKey", digest)
-        "referenceKey" as reference_key, digest, content::json, "reportedAt" as reported_at
+        "referenceKey" as reference_key, digest, content, "reportedAt" as reported_at
       from json_to_recordset(${JSON.stringify(rows)})
-        as row("referenceKey" text collate "C", digest text collate "C", content text, "reportedAt" timestamptz)
+        as row("referenceKey" text collate "C", digest text collate "C", content json, "reportedAt" timestamptz)
       order by "referenceKey", digest, "reportedAt" desc
     ), linked as (
       insert into ${documentContainers} (document_key, container_key)

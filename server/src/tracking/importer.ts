@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import pLimit from 'p-limit';
 import type { Importer, ImportReport } from '../imports/importer';
 import { recordImport, storeEvents } from './eventQueries';
+import { createTimeZoneFinder } from './feed/localEventTime';
 import { readEventPayload, type FeedEvent, type SkippedEvent } from './feed/readEventPayload';
 import { rebuildShipments } from './shipments/rebuildShipments';
 
@@ -44,7 +45,7 @@ function buildReport(
 /** Imports DCSA Track & Trace 2.2 events and updates the shipments that they affect. */
 export const importEvents: Importer = (db, text, { receivedAt }) =>
   enqueueImport(async () => {
-    const { events, skippedEvents } = await readEventPayload(text);
+    const { events, skippedEvents } = await readEventPayload(text, createTimeZoneFinder(db));
     const storedCount = await db.transaction(async (transaction) => {
       // Other processes wait too, so that no shipment is derived without a concurrent event.
       await transaction.execute(

@@ -44,6 +44,18 @@ describe('GET /trace', () => {
     });
   });
 
+  test.each([
+    ['gzip, deflate, br', 'gzip'],
+    ['identity', null],
+  ])('answers Accept-Encoding %j with Content-Encoding %j', async (accepted, expected) => {
+    const { headers, body } = await server.sendRequest(`/trace?ref=${booking}`, {
+      headers: { 'Accept-Encoding': accepted },
+    });
+
+    expect(headers.get('Content-Encoding')).toBe(expected);
+    expect(body.reference).toBe(booking);
+  });
+
   test('accepts a reference as people type it', async () => {
     const typed = `${container.slice(0, 4).toLowerCase()} ${container.slice(4, 10)}-${container.slice(10)}`;
 

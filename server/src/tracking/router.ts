@@ -2,12 +2,15 @@ import { traceBatchEndpoint, traceEndpoint } from '@fairlead/domain/shipments/tr
 import { Router } from 'express';
 import type { RouterFactory } from '../context';
 import { parseInput } from '../http/endpoints';
+import { compressJson, joinCompressedJson, sendCompressedJson } from '../http/gzipJson';
 import { getClientAddress } from '../http/requestLimits';
 import { MissedLookupLimiter } from './missedLookupLimiter';
 import { parseLookupKeys } from './referenceLookup';
 import { createShipmentReader } from './shipments/shipmentReader';
 
-/** Response bodies are stored as JSON text, so these routes skip addEndpoint's serialization. */
+const NULL_BODY = compressJson(null);
+
+/** Response bodies are stored compressed, so these routes skip addEndpoint's serialization. */
 export const createTraceRouter: RouterFactory = ({ db, settings }) => {
   const router = Router();
   const readShipments = createShipmentReader(db);
@@ -19,7 +22,7 @@ export const createTraceRouter: RouterFactory = ({ db, settings }) => {
     limiter.assertAllowed(client, Date.now());
     const [body] = await readShipments([{ keys }]);
     limiter.recordLookup(client, body ? 0 : 1, Date.now());
-    if (body) response.type('json').send(body);
+    if (body) sendCompressedJson(request, response, body);
     else response.status(404).end();
   });
 
@@ -37,7 +40,8 @@ export const createTraceRouter: RouterFactory = ({ db, settings }) => {
       const missCount = referenceBodies.filter((body) => !body).length;
       limiter.recordLookup(getClientAddress(request), missCount, Date.now());
     }
-    response.type('json').send(`[${bodies.map((body) => body ?? 'null').join(',')}]`);
+    const arrayBody = joinCompressedJson(bodies.map((body) => body ?? NULL_BODY));
+    sendCompressedJson(request, response, arrayBody);
   });
 
   return router;

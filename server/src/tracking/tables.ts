@@ -3,6 +3,7 @@ import type { EventContent } from '@fairlead/domain/tracking/trackingEvent';
 import {
   bigint,
   boolean,
+  customType,
   index,
   json,
   pgTable,
@@ -11,6 +12,8 @@ import {
   timestamp,
   uuid,
 } from 'drizzle-orm/pg-core';
+
+const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
 
 export const eventImports = pgTable('event_imports', {
   id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
@@ -51,7 +54,8 @@ export const shipments = pgTable(
     anchorEventDigest: text(),
     journeyDigest: text(),
     locationRevision: bigint({ mode: 'number' }).notNull(),
-    responseBody: text().notNull(),
+    /** A result of `compressJson`. */
+    responseBody: bytea().notNull(),
   },
   (table) => [index().on(table.referenceKey)],
 );

@@ -2,6 +2,7 @@ import { deriveShipments, type DerivedShipment } from '@fairlead/domain/tracking
 import type { Journey } from '@fairlead/domain/tracking/journeys';
 import { createReferenceKey, type ReferenceKey } from '@fairlead/domain/tracking/referenceKey';
 import type { Queryable } from '../../db/database';
+import { compressJson } from '../../http/gzipJson';
 import { splitIntoBatches } from '../../imports/batches';
 import { findLocations } from '../../locations/queries';
 import { notifyShipmentsChanged } from '../changeNotifications';
@@ -37,7 +38,7 @@ async function saveShipments(
       referenceKey,
       ...identity,
       locationRevision,
-      responseBody: JSON.stringify(localizeShipment({ id: identity.id, ...shipment }, locations)),
+      responseBody: compressJson(localizeShipment({ id: identity.id, ...shipment }, locations)),
     })),
   );
   await notifyShipmentsChanged(transaction, await upsertShipments(transaction, rows));

@@ -9,9 +9,9 @@ export type ShipmentIdentity = Pick<
   'id' | 'isCurrent' | 'anchorEventDigest' | 'journeyDigest'
 >;
 
-export function computeJourneyDigest({ events, documents, isCurrent }: Journey): string {
+export function computeJourneyDigest({ events, documents, isCurrent, reusedAt }: Journey): string {
   const eventVersions = events.map(({ digest, lastImportId }) => `${digest}@${lastImportId}`);
-  return computeDigest([isCurrent, ...documents, ...eventVersions].join());
+  return computeDigest([isCurrent, reusedAt, ...documents, ...eventVersions].join());
 }
 
 function findAnchorEventDigest({ events }: Journey): string | null {

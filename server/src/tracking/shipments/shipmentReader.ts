@@ -3,6 +3,7 @@ import type { Shipment } from '@fairlead/domain/shipments/shipment';
 import type { ReferenceKey } from '@fairlead/domain/tracking/referenceKey';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database';
+import { compressJson, decompressJson } from '../../http/gzipJson';
 import { findLocations } from '../../locations/queries';
 import { locationRevision, shipments, type ShipmentRow } from '../tables';
 import { listLocodes, localizeShipment } from './localizeShipment';
@@ -32,17 +33,17 @@ interface ShipmentSelector {
 }
 
 /** Gives the response body for each selector, or undefined where it finds no shipment. */
-type ShipmentReader = (selectors: ShipmentSelector[]) => Promise<(string | undefined)[]>;
+type ShipmentReader = (selectors: ShipmentSelector[]) => Promise<(Buffer | undefined)[]>;
 
 /** Each row by its id, and each current row also by its reference key. */
 type ShipmentIndex = Map<string, StoredShipment>;
 
 /** Saves a relocalized body for the next lookup, unless an import has changed or locked the row. */
-async function getLocalizedBody(db: Database, stored: StoredShipment): Promise<string> {
+async function getLocalizedBody(db: Database, stored: StoredShipment): Promise<Buffer> {
   if (stored.newerRevision === null) return stored.responseBody;
-  const shipment = JSON.parse(stored.responseBody) as Shipment;
+  const shipment = decompressJson(stored.responseBody) as Shipment;
   const locations = await findLocations(db, new Set(listLocodes(shipment)));
-  const responseBody = JSON.stringify(localizeShipment(shipment, locations));
+  const responseBody = compressJson(localizeShipment(shipment, locations));
   const unchangedRow = db
     .select({ id: shipments.id })
     .from(shipments)
@@ -91,7 +92,7 @@ export function createShipmentReader(db: Database): ShipmentReader {
     pendingSelectors.push(...selectors);
     pendingResult ??= queryPendingSelectors();
     const index = await pendingResult;
-    const bodies: (string | undefined)[] = [];
+    const bodies: (Buffer | undefined)[] = [];
     for (const { id, keys } of selectors) {
       const stored = id ? index.get(id) : keys.map((key) => index.get(key)).find(Boolean);
       bodies.push(stored && (await getLocalizedBody(db, stored)));
