@@ -39,7 +39,9 @@ export async function startServer(
   routers: RouterFactory[],
 ): Promise<RunningServer> {
   const db = await openDatabase(settings.DATABASE_URL);
-  const changes = new ChangeListener(settings.DATABASE_URL, logger);
+  const changes = new ChangeListener(settings.DATABASE_URL, logger, () =>
+    db.$client.destroyConnections(),
+  );
   await changes.connect();
   const shutdown = new AbortController();
   const context = { db, changes, settings, logger, shutdownSignal: shutdown.signal };

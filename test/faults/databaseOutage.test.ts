@@ -66,6 +66,20 @@ test('under load the API answers 503 during an outage and recovers by itself', a
   expect([200, 503]).toEqual(expect.arrayContaining(await load.stop()));
 });
 
+test('requests to a database that stops responding get 503, and the API recovers', async () => {
+  expect(await requestEveryEndpoint()).toEqual([200]);
+
+  proxy.stopResponding();
+
+  const responses = await Promise.all([
+    server.getJson(TRACE_PATH),
+    server.postFeed('events', [LOAD_EVENT]),
+  ]);
+  expect(responses.map(({ status }) => status)).toEqual([503, 503]);
+  proxy.reconnect();
+  await waitUntil(async () => expect(await requestEveryEndpoint()).toEqual([200]));
+});
+
 test('a feed that loses its connection mid-write gets 503 and is not applied', async () => {
   const lock = await environment.blockAfterInsert('shipment_events');
   const pendingFeed = server.postFeed('events', [LOAD_EVENT]);

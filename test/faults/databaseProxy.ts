@@ -8,16 +8,14 @@ const DEFAULT_POSTGRESQL_PORT = 5432;
 export async function startDatabaseProxy(databaseUrl: string) {
   const { hostname, port } = new URL(databaseUrl);
   const clientSockets = new Set<Socket>();
-  let isAvailable = true;
+  let state: 'forwarding' | 'refusing' | 'unresponsive' = 'forwarding';
 
   const server = createServer({ noDelay: true }, (clientSocket) => {
-    if (!isAvailable) {
-      clientSocket.destroy();
-      return;
-    }
+    clientSockets.add(clientSocket);
+    if (state === 'refusing') clientSocket.destroy();
+    if (state !== 'forwarding') return;
     const upstream = { host: hostname, port: Number(port || DEFAULT_POSTGRESQL_PORT) };
     const databaseSocket = connect({ ...upstream, noDelay: true });
-    clientSockets.add(clientSocket);
     pipeline(clientSocket, databaseSocket, clientSocket, () => clientSockets.delete(clientSocket));
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
@@ -27,15 +25,20 @@ export async function startDatabaseProxy(databaseUrl: string) {
 
   /** Drops every connection and refuses new ones until `reconnect`. */
   function disconnect() {
-    isAvailable = false;
+    state = 'refusing';
     for (const socket of clientSockets) socket.destroy();
   }
 
   return {
     url: proxyUrl.href,
     disconnect,
+    /** Open connections never answer again, nor do those accepted before `reconnect`. */
+    stopResponding: () => {
+      state = 'unresponsive';
+      for (const socket of clientSockets) socket.unpipe();
+    },
     reconnect: () => {
-      isAvailable = true;
+      state = 'forwarding';
     },
     close: async () => {
       disconnect();

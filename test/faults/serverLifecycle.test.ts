@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { STREAM_PATH } from '@fairlead/domain/push/streamProtocol';
+import { signFeedBody } from '../support/testServer';
 import { waitUntil } from '../support/waitUntil';
 import { createFaultEnvironment, type FaultEnvironment } from './faultEnvironment';
 import { DEPARTURE_EVENT, GATE_IN_EVENT, LOAD_EVENT, traceEventCodes } from './sampleShipment';
@@ -53,6 +54,38 @@ test('a shipment fed by the server and the import command at once has each event
   expect((await pendingFeed).status).toBe(200);
   expect(await importer.waitForExit()).toMatchObject({ exitCode: 0 });
   expect(await traceEventCodes(server)).toEqual(['GTIN', 'LOAD', 'DEPA']);
+});
+
+test('traces answer while more feeds than the pool has connections wait for an import', async () => {
+  const server = await environment.startServer();
+  await server.postFeed('events', [GATE_IN_EVENT]);
+  const lock = await environment.blockAfterInsert('shipments');
+  const pendingFeeds = Array.from({ length: 20 }, () => server.postFeed('events', [LOAD_EVENT]));
+  await environment.waitForBlockedSessions(1);
+
+  expect(await traceEventCodes(server)).toEqual(['GTIN']);
+
+  await lock.release();
+  const statuses = (await Promise.all(pendingFeeds)).map(({ status }) => status);
+  expect(statuses).toEqual(Array(20).fill(200));
+});
+
+test('feeds that their sender aborts while they wait do not block later ones', async () => {
+  const server = await environment.startServer();
+  const lock = await environment.blockAfterInsert('shipments');
+  const sender = new AbortController();
+  const body = JSON.stringify([GATE_IN_EVENT]).padEnd(1_000_000);
+  const headers = { 'Notification-Signature': signFeedBody(body) };
+  const abortedFeeds = Array.from({ length: 6 }, () =>
+    server.sendRequest('/feeds/events', { method: 'POST', headers, body, signal: sender.signal }),
+  );
+  await environment.waitForBlockedSessions(1);
+
+  sender.abort();
+  await Promise.allSettled(abortedFeeds);
+  await lock.release();
+
+  expect((await server.postFeed('events', [LOAD_EVENT])).status).toBe(200);
 });
 
 test('on SIGTERM the server refuses new requests and finishes the one in progress', async () => {

@@ -1,11 +1,11 @@
 import { EventEmitter } from 'node:events';
 import { Client, escapeIdentifier } from 'pg';
 import type { Logger } from 'pino';
-import { CONNECTION_TIMEOUT_MS } from './database';
+import { CONNECTION_TIMEOUT_MS } from './connectionPool';
 
 const RECONNECT_DELAY_MS = 250;
-const HEARTBEAT_INTERVAL_MS = 5000;
-const HEARTBEAT_TIMEOUT_MS = 15_000;
+const HEARTBEAT_INTERVAL_MS = 2000;
+const HEARTBEAT_TIMEOUT_MS = 8000;
 
 /** PostgreSQL LISTEN on a dedicated connection that reconnects by itself. */
 export class ChangeListener {
@@ -18,6 +18,7 @@ export class ChangeListener {
   constructor(
     private readonly databaseUrl: string,
     private readonly logger: Logger,
+    private readonly handleConnectionLoss: () => void,
   ) {}
 
   /** While false, notifications are being missed and in-memory data may be stale. */
@@ -73,7 +74,10 @@ export class ChangeListener {
 
   private scheduleReconnect(failedClient: Client, error: unknown): void {
     if (this.client !== failedClient) return;
-    if (this.isListening) this.logger.warn({ err: error }, 'Database connection lost');
+    if (this.isListening) {
+      this.logger.warn({ err: error }, 'Database connection lost');
+      this.handleConnectionLoss();
+    }
     void this.close();
     this.timer = setTimeout(() => void this.connect(), RECONNECT_DELAY_MS);
   }

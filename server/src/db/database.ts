@@ -1,19 +1,17 @@
 import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
-import { Client, Pool } from 'pg';
+import { Client } from 'pg';
 import { OperatorError } from '../command';
 import { MIGRATIONS_DIRECTORY } from '../paths';
+import { CONNECTION_TIMEOUT_MS, ConnectionPool, ignoreConnectionError } from './connectionPool';
 
-export const CONNECTION_TIMEOUT_MS = 5000;
+const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;
 
-export type Database = NodePgDatabase & { $client: Pool };
+export type Database = NodePgDatabase & { $client: ConnectionPool };
 
 /** The pool or an open transaction. */
 export type Queryable = PgDatabase<NodePgQueryResultHKT>;
-
-/** A lost connection also rejects its query. Without a listener the event would end the process. */
-function ignoreConnectionError(): void {}
 
 export async function connectClient(databaseUrl: string): Promise<Client> {
   const client = new Client({
@@ -48,14 +46,18 @@ async function applyMigrations(databaseUrl: string): Promise<void> {
 /** Migrates the database and opens a connection pool to it. */
 export async function openDatabase(databaseUrl: string): Promise<Database> {
   await applyMigrations(databaseUrl);
-  const pool = new Pool({
-    connectionString: databaseUrl,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    keepAlive: true,
-  });
-  pool.on('error', ignoreConnectionError);
-  pool.on('connect', (client) => client.on('error', ignoreConnectionError));
-  return drizzle(pool, { casing: 'snake_case' });
+  const pool = new ConnectionPool(databaseUrl);
+  const db = drizzle(pool, DRIZZLE_CONFIG);
+  // Drizzle's own method never returns the connection to the pool when BEGIN fails.
+  db.transaction = async (runQueries, config) => {
+    const client = await pool.connect();
+    try {
+      return await drizzle(client, DRIZZLE_CONFIG).transaction(runQueries, config);
+    } finally {
+      client.release();
+    }
+  };
+  return db;
 }
 
 export async function closeDatabase(db: Database): Promise<void> {
