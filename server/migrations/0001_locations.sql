@@ -8,6 +8,7 @@ CREATE TABLE "locations" (
 	"lng" double precision,
 	"time_zone" text,
 	"subdivision" text,
+	"aliases" text,
 	"unlocode_name" text,
 	"staff_columns" text[] DEFAULT '{}' NOT NULL,
 	CONSTRAINT "code_must_be_2_to_20_capitals_or_digits" CHECK (code ~ '^[A-Z0-9][A-Z0-9-]{1,19}$'),
@@ -23,6 +24,7 @@ COMMENT ON COLUMN locations.code IS 'A UN/LOCODE without its space, such as NLRT
 COMMENT ON COLUMN locations.country IS 'ISO 3166 code, such as NL.';
 COMMENT ON COLUMN locations.time_zone IS 'IANA name, such as Europe/Amsterdam.';
 COMMENT ON COLUMN locations.subdivision IS 'ISO 3166-2 code of the state or province, such as CA.';
+COMMENT ON COLUMN locations.aliases IS 'Other names that searches match, separated by commas, semicolons or slashes: Saigon / HCMC.';
 COMMENT ON COLUMN locations.unlocode_name IS 'The official name, which searches also match.';
 COMMENT ON COLUMN locations.staff_columns IS 'Filled automatically: the columns that staff have set and a UN/LOCODE import leaves alone.';
 --> statement-breakpoint

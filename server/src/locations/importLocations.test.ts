@@ -53,6 +53,20 @@ describe('a UN/LOCODE list', () => {
     });
   });
 
+  test('makes a cross-reference an alias of its target', async () => {
+    await importLines('=,IT,,Genoa = Genova,Genoa = Genova,,,,,,,', OFFICIAL_GENOA);
+
+    expect((await readLocation('ITGOA')).aliases).toBe('Genoa');
+  });
+
+  test('keeps the aliases of a staff sheet', async () => {
+    await importLines('code,name,country,kind,aliases', 'ITGOA,Genoa,IT,PORT,Voltri / Gênes');
+
+    await importLines('=,IT,,Genoa = Genova,Genoa = Genova,,,,,,,', OFFICIAL_GENOA);
+
+    expect((await readLocation('ITGOA')).aliases).toBe('Voltri / Gênes');
+  });
+
   test('keeps the first row of a bilingual place', async () => {
     await importLines(
       ',FI,TKU,Turku (Åbo),,,1-------,AI,,,,',

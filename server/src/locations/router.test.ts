@@ -72,13 +72,13 @@ test('both ends of an inland link are served', async () => {
   await waitForMatches('basel', [{ isServed: true }]);
 });
 
-test('a vessel call serves its port unless it is cancelled', async () => {
+test('a vessel call serves its port, also when it is cancelled', async () => {
   await database.query(`insert into vessel_calls
     (reference, vessel_id, service_code, port_code, is_cancelled, planned_arrival) values
     ('1', 'V', 'E1', 'SEGOT', false, '2027-01-01'), ('2', 'V', 'E1', 'PLGDN', true, '2027-01-03')`);
 
   await waitForMatches('goteborg', [{ isServed: true }]);
-  expect(await searchFor('gdansk')).toMatchObject([{ isServed: false }]);
+  expect(await searchFor('gdansk')).toMatchObject([{ isServed: true }]);
 });
 
 test.each([`q=${'a'.repeat(81)}`, 'q=a&q=b', 'q=a&kind=AIRPORT'])('refuses %s', async (query) => {

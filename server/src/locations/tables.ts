@@ -15,6 +15,8 @@ export const locations = pgTable(
     lng: doublePrecision(),
     timeZone: text(),
     subdivision: text(),
+    /** Other names, such as "Saigon / HCMC". */
+    aliases: text(),
     unlocodeName: text(),
     /** The columns that a UN/LOCODE import leaves alone. A trigger adds console edits to it. */
     staffColumns: text().array().notNull().default([]),

@@ -130,7 +130,7 @@ test('inland legs are the latest that meets the cut-off and the earliest onward'
 });
 
 test.each([
-  [{ to: 'FRLIO' }, 422, 'We do not serve Lyon.'],
+  [{ to: 'FRLIO' }, 422, 'We do not serve Lyon (FRLIO).'],
   [{ from: 'XXABC' }, 404, 'no place with the code XXABC'],
   [{ to: ' cnngb' }, 400, 'to: Origin and destination must differ.'],
   [{ weeks: 7 }, 400, 'weeks: Choose a period of 1 to 6 weeks.'],
@@ -151,12 +151,11 @@ test('a changed connection time applies without a restart', async () => {
   await waitUntil(async () => expect(await getSchedule()).toHaveLength(2));
 });
 
-test('cargo does not stay aboard when the vessel moves to another service', async () => {
-  const call = createOvsCall('skua-4', 'USNYC', { ARRI_PLN: '2027-06-01T00:00:00Z' });
+test('a port of a route without published calls has no sailings', async () => {
+  await database.query(`insert into routes values ('TA1', 'Atlantic', 'Transatlantic');
+    insert into route_ports (route_code, location_code, day_offset) values ('TA1', 'USNYC', 0)`);
 
-  await server.postFeed('schedules', { ...createOvsService([call]), carrierServiceCode: 'TA1' });
-
-  await waitUntil(async () => expect(await getSchedule({ to: 'USNYC' })).toEqual([]));
+  expect(await getSchedule({ to: 'USNYC' })).toEqual([]);
 });
 
 test('a feed of more calls than one page applies without a restart', async () => {

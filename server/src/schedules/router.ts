@@ -5,16 +5,19 @@ import type { Database } from '../db/database';
 import { createLiveSnapshot } from '../db/liveSnapshot';
 import { addEndpoint } from '../http/endpoints';
 import { HttpProblem } from '../http/problem';
-import { findLocations } from '../locations/queries';
+import { findLocations, listServedLocations } from '../locations/queries';
 import { locations } from '../locations/tables';
 import { findRoutings } from './search/findRoutings';
 import { inlandLinks, portRules, vesselCalls } from './tables';
 import { loadTimetable } from './timetable/loadTimetable';
 
-async function createNotServedProblem(db: Database, code: string): Promise<HttpProblem> {
-  const location = (await findLocations(db, [code])).get(code);
-  if (!location) return new HttpProblem(404, `There is no place with the code ${code}.`);
-  return new HttpProblem(422, `We do not serve ${location.name}. Try a port or terminal nearby.`);
+async function assertServed(db: Database, code: string): Promise<void> {
+  const [servedLocation] = await listServedLocations(db, [code]);
+  if (servedLocation) return;
+  const name = (await findLocations(db, [code])).get(code)?.name;
+  if (!name) throw new HttpProblem(404, `There is no place with the code ${code}.`);
+  // The code tells namesakes apart: a carrier may serve Shanghai as CNSHA and not as CNSGH.
+  throw new HttpProblem(422, `We do not serve ${name} (${code}). Try a port or terminal nearby.`);
 }
 
 export const createScheduleRouter: RouterFactory = async (context) => {
@@ -27,9 +30,12 @@ export const createScheduleRouter: RouterFactory = async (context) => {
     const timetable = snapshot.current;
     const origin = timetable.stopsByCode.get(from);
     const destination = timetable.stopsByCode.get(to);
-    if (!origin) throw await createNotServedProblem(db, from);
-    if (!destination) throw await createNotServedProblem(db, to);
-    return findRoutings(timetable, { origin, destination, ...period });
+    if (origin && destination) return findRoutings(timetable, { origin, destination, ...period });
+
+    // A served port is missing from the timetable while its calls are unpublished or cancelled.
+    await assertServed(db, from);
+    await assertServed(db, to);
+    return [];
   });
   return router;
 };

@@ -17,6 +17,7 @@ export interface ImportedLocation {
   coordinates?: Coordinates;
   timeZone?: string;
   subdivision?: string;
+  aliases?: string;
 }
 
 export interface LocationFile {

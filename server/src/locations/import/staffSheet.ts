@@ -38,12 +38,16 @@ const rowSchema = z.object({
       'Expected an IANA time zone such as Europe/Amsterdam',
     )
     .transform((name) => moment.tz.zone(name)?.name),
+  aliases: z
+    .string()
+    .transform((aliases) => aliases || undefined)
+    .pipe(locationNameSchema.optional()),
 });
 
 type Column = keyof typeof rowSchema.shape;
 const COLUMNS = rowSchema.keyof().options;
 const REQUIRED_COLUMNS: Column[] = ['code', 'name', 'country', 'kind'];
-const COLUMN_ALIASES = new Map<string, Column>([
+const COLUMN_SYNONYMS = new Map<string, Column>([
   ['latitude', 'lat'],
   ['longitude', 'lng'],
   ['lon', 'lng'],
@@ -51,7 +55,7 @@ const COLUMN_ALIASES = new Map<string, Column>([
 
 function findColumn(title: string): Column | undefined {
   const key = title.toLowerCase().replace(/[^a-z]/g, '');
-  return COLUMNS.find((column) => column.toLowerCase() === key) ?? COLUMN_ALIASES.get(key);
+  return COLUMNS.find((column) => column.toLowerCase() === key) ?? COLUMN_SYNONYMS.get(key);
 }
 
 export function isStaffHeaderRow(cells: string[]): boolean {

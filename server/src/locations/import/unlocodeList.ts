@@ -40,9 +40,27 @@ export function isUnlocodeRow(cells: string[]): boolean {
   );
 }
 
-/** A country title (".GABON") or a cross-reference ("Turin = Torino"). Neither has a code. */
-function isAnnotationRow(cells: string[]): boolean {
-  return getCell(cells, 'location') === '' && /^\.|=/.test(getCell(cells, 'name'));
+/** Such as ".GABON". */
+function isCountryTitleRow(cells: string[]): boolean {
+  return getCell(cells, 'location') === '' && getCell(cells, 'name').startsWith('.');
+}
+
+/** Such as "Turin = Torino". */
+function isCrossReferenceRow(cells: string[]): boolean {
+  return getCell(cells, 'location') === '' && getCell(cells, 'name').includes('=');
+}
+
+/** A cross-reference has no code, so it applies to its country's locations with the target name. */
+function addAliases(locations: ImportedLocation[], crossReferenceRows: string[][]): void {
+  const aliasesByName = new Map<string, string[]>();
+  for (const cells of crossReferenceRows) {
+    const [alias = '', name] = getCell(cells, 'name').split(/ ?= ?/);
+    const key = `${getCell(cells, 'country')} ${name}`;
+    aliasesByName.set(key, [...(aliasesByName.get(key) ?? []), alias]);
+  }
+  for (const location of locations) {
+    location.aliases = aliasesByName.get(`${location.country} ${location.name}`)?.join(' / ');
+  }
 }
 
 function parseRow(cells: string[]): ImportedLocation {
@@ -67,12 +85,14 @@ function describeRows(problem: string, rowNumbers: number[]): string[] {
 /** Staff cannot correct the official list, so a faulty row is reported and the rest is read. */
 export function parseUnlocodeList(text: string, delimiter: string): LocationFile {
   const locationsByCode = new Map<string, ImportedLocation>();
+  const crossReferenceRows: string[][] = [];
   const skippedRows: number[] = [];
   const rowsWithInvalidCoordinates: number[] = [];
 
   forEachCsvRow(text, delimiter, (cells, rowNumber) => {
     if (!isUnlocodeRow(cells)) {
-      if (!isAnnotationRow(cells)) skippedRows.push(rowNumber);
+      if (isCrossReferenceRow(cells)) crossReferenceRows.push(cells);
+      else if (!isCountryTitleRow(cells)) skippedRows.push(rowNumber);
       return;
     }
     const location = parseRow(cells);
@@ -83,9 +103,11 @@ export function parseUnlocodeList(text: string, delimiter: string): LocationFile
     if (!locationsByCode.has(location.code)) locationsByCode.set(location.code, location);
   });
 
+  const locations = [...locationsByCode.values()];
+  addAliases(locations, crossReferenceRows);
   return {
     source: 'unlocode',
-    locations: [...locationsByCode.values()],
+    locations,
     skippedCount: skippedRows.length,
     warnings: [
       ...describeRows('Skipped, not a UN/LOCODE entry', skippedRows),

@@ -5,6 +5,7 @@ import type { ImportedLocation, LocationFile } from './importedLocation';
 type Source = LocationFile['source'];
 
 const EDITABLE_COLUMNS = [
+  'aliases',
   'country',
   'kind',
   'lat',
@@ -16,10 +17,10 @@ const EDITABLE_COLUMNS = [
 
 /** The JSON form of a `locations` row, keyed by column name. */
 function toRecord(location: ImportedLocation, source: Source): object {
-  const { code, name, country, kind, coordinates, subdivision, timeZone } = location;
+  const { coordinates, timeZone, ...otherValues } = location;
   const { lat, lng } = coordinates ?? {};
-  const values = { code, name, country, kind, lat, lng, subdivision, time_zone: timeZone };
-  if (source === 'unlocode') return { ...values, unlocode_name: name, staff_columns: [] };
+  const values = { ...otherValues, lat, lng, time_zone: timeZone };
+  if (source === 'unlocode') return { ...values, unlocode_name: location.name, staff_columns: [] };
   const staffColumns = EDITABLE_COLUMNS.filter((column) => values[column] !== undefined);
   return { ...values, staff_columns: staffColumns };
 }

@@ -9,7 +9,7 @@ const MAX_ENTRIES_PER_LETTER = 20;
 
 export interface IndexEntry {
   row: LocationRow;
-  /** Its staff and UN/LOCODE names, normalized and without spaces: "hongkong". */
+  /** Its names and aliases, normalized and without spaces: "hongkong". */
   names: string[];
   /** `names` and each of their words: "hongkong", "hong", "kong". */
   nameTerms: string[];
@@ -22,7 +22,9 @@ interface Bucket {
 }
 
 function createEntry(row: LocationRow): IndexEntry {
-  const wordLists = [...new Set([row.name, row.unlocodeName ?? row.name])].map((name) =>
+  const aliases =
+    row.aliases?.split(/[,;/]/).filter((alias) => normalizeSearchText(alias) !== '') ?? [];
+  const wordLists = [...new Set([row.name, row.unlocodeName ?? row.name, ...aliases])].map((name) =>
     normalizeSearchText(name).split(' '),
   );
   const names = wordLists.map((words) => words.join(''));

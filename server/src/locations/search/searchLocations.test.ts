@@ -9,6 +9,7 @@ function createRow(code, name, overrides = {}) {
     lng: null,
     timeZone: null,
     subdivision: null,
+    aliases: null,
     unlocodeName: null,
   };
   return {
@@ -37,6 +38,7 @@ const UNSERVED_ROWS = [
   createRow('USPDX', 'Portland', { subdivision: 'OR' }),
   createRow('USPWM', 'Portland', { subdivision: 'ME' }),
   createRow('FRLEH', 'Le Havre'),
+  createRow('VNSGN', 'Ho Chi Minh City', { aliases: 'Saigon / HCMC;' }),
 ];
 
 function searchCodes(query, { served = SERVED_ROWS, unserved = UNSERVED_ROWS, kind } = {}) {
@@ -52,6 +54,7 @@ test.each([
   ['matches a later word', 'havre', ['FRLEH']],
   ['matches a single letter', 'l', ['PLLOD', 'FRLEH']],
   ['matches the UN/LOCODE name', 'münchen', ['DEMUC']],
+  ['matches an alias', 'hcmc', ['VNSGN']],
   ['takes a code', 'frleh', ['FRLEH']],
   ['takes a code with a space', 'FR LEH', ['FRLEH']],
   ['takes the last three letters of a served code', 'rtm', ['NLRTM']],
