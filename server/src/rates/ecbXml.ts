@@ -1,68 +1,100 @@
-import { currencyCodeSchema, localDateSchema } from '@fairlead/domain/common/primitives';
-import { XMLParser } from 'fast-xml-parser';
+import {
+  currencyCodeSchema,
+  localDateSchema,
+  type LocalDate,
+} from '@fairlead/domain/common/primitives';
+import sax, { type Tag } from 'sax';
 import { z } from 'zod';
 import { InvalidPayloadError } from '../imports/importer';
-import type { ecbRates } from './tables';
 
-type EcbRate = typeof ecbRates.$inferInsert;
-
-const rateSchema = z
-  .string()
-  .trim()
-  .refine(
-    (text) => /^\d{1,9}(\.\d{1,12})?$/.test(text) && Number(text) > 0,
-    'Expected a positive decimal such as 1.1790',
-  );
-
-/** The ECB nests three levels of `Cube`: all days, one day, one currency. */
-const daySchema = z.object({
-  time: localDateSchema,
-  Cube: z.array(z.object({ currency: currencyCodeSchema, rate: rateSchema })),
-});
-const documentSchema = z.object({
-  Envelope: z.object({ Cube: z.tuple([z.object({ Cube: z.array(daySchema) })]) }),
-});
-
-const parser = new XMLParser({
-  ignoreAttributes: false,
-  attributeNamePrefix: '',
-  removeNSPrefix: true,
-  processEntities: false,
-  isArray: (tagName) => tagName === 'Cube',
-});
-
-function parseXml(text: string): unknown {
-  try {
-    return parser.parse(text.trim(), { allowBooleanAttributes: false });
-  } catch (error) {
-    throw new InvalidPayloadError(`The file is not valid XML: ${(error as Error).message}`);
-  }
+export interface EcbDay {
+  date: LocalDate;
+  /** Units for one euro, by currency, with the published digits. */
+  rates: Map<string, string>;
 }
 
-function removeDuplicates(rates: EcbRate[]): EcbRate[] {
-  const ratesByKey = new Map<string, EcbRate>();
-  for (const rate of rates) {
-    const key = `${rate.currency} on ${rate.date}`;
-    const previous = ratesByKey.get(key);
-    if (previous && Number(previous.rate) !== Number(rate.rate)) {
-      throw new InvalidPayloadError(`${key} has two rates: ${previous.rate} and ${rate.rate}.`);
-    }
-    ratesByKey.set(key, rate);
-  }
-  return [...ratesByKey.values()];
+/** The ECB nests `Envelope`, then three levels of `Cube`: all days, one day, one currency. */
+const DAY_DEPTH = 3;
+const RATE_DEPTH = 4;
+
+const daySchema = z.object({ time: localDateSchema });
+const rateSchema = z.object({
+  currency: currencyCodeSchema,
+  rate: z
+    .string()
+    .trim()
+    .refine(
+      (text) => /^\d{1,9}(\.\d{1,12})?$/.test(text) && Number(text) > 0,
+      'Expected a positive decimal such as 1.1790',
+    ),
+});
+
+interface XmlElement extends Pick<Tag, 'name' | 'attributes'> {
+  /** 1 for the root element. */
+  depth: number;
+  lineNumber: number;
 }
 
-/** Reads the ECB's daily, 90-day or full-history file. */
-export function parseEcbRates(text: string): EcbRate[] {
-  const document = documentSchema.safeParse(parseXml(text));
-  if (!document.success) {
-    const [issue] = document.error.issues;
+/** Builds no document tree, which would take about 50 times the memory of `text`. */
+function visitElements(text: string, onElement: (element: XmlElement) => void): void {
+  const parser = sax.parser(true);
+  let depth = 0;
+  parser.onopentag = (tag) => {
+    const { name, attributes } = tag as Tag;
+    depth++;
+    onElement({ name, attributes, depth, lineNumber: parser.line + 1 });
+  };
+  parser.onclosetag = () => depth--;
+  parser.onerror = ({ message }) => {
+    const [cause] = message.split('\n');
+    throw new InvalidPayloadError(`The file is not valid XML at line ${parser.line + 1}: ${cause}`);
+  };
+  parser.write(text).close();
+}
+
+function rejectFile(cause: string): never {
+  throw new InvalidPayloadError(`Expected ECB euro reference rates. ${cause}`);
+}
+
+function parseAttributes<Attributes>(
+  schema: z.ZodType<Attributes>,
+  element: XmlElement,
+): Attributes {
+  const result = schema.safeParse(element.attributes);
+  if (result.success) return result.data;
+  const [issue] = result.error.issues;
+  return rejectFile(`Line ${element.lineNumber}, ${issue?.path.join('.')}: ${issue?.message}`);
+}
+
+function addRate({ date, rates }: EcbDay, element: XmlElement): void {
+  const { currency, rate } = parseAttributes(rateSchema, element);
+  const previousRate = rates.get(currency);
+  if (previousRate && Number(previousRate) !== Number(rate)) {
     throw new InvalidPayloadError(
-      `Expected ECB euro reference rates. ${issue?.path.join('.')}: ${issue?.message}`,
+      `${currency} on ${date} has two rates: ${previousRate} and ${rate}.`,
     );
   }
-  const days = document.data.Envelope.Cube[0].Cube;
-  return removeDuplicates(
-    days.flatMap((day) => day.Cube.map((rate) => ({ ...rate, date: day.time }))),
-  );
+  rates.set(currency, rate);
+}
+
+/** Reads the ECB's daily, 90-day or full-history file. Repeated days are merged. */
+export function parseEcbDays(text: string): EcbDay[] {
+  const daysByDate = new Map<LocalDate, EcbDay>();
+  let currentDay: EcbDay | undefined;
+
+  function getOrCreateDay(element: XmlElement): EcbDay {
+    const { time: date } = parseAttributes(daySchema, element);
+    const day = daysByDate.get(date) ?? { date, rates: new Map<string, string>() };
+    daysByDate.set(date, day);
+    return day;
+  }
+
+  visitElements(text, (element) => {
+    const { name, depth, lineNumber } = element;
+    if (depth > RATE_DEPTH) rejectFile(`Line ${lineNumber} is nested too deeply.`);
+    if (depth === DAY_DEPTH) currentDay = name === 'Cube' ? getOrCreateDay(element) : undefined;
+    if (depth === RATE_DEPTH && currentDay) addRate(currentDay, element);
+  });
+  if (daysByDate.size === 0) rejectFile('The file is empty or has none.');
+  return [...daysByDate.values()];
 }

@@ -56,6 +56,12 @@ test.each([
   ['a truncated download', XML.slice(0, -30), 'not valid XML'],
   ['a CSV file', 'Date,USD\n2024-03-08,1.093', 'not valid XML'],
   ['an HTML page', '<html><body>Not found</body></html>', 'Expected ECB euro reference rates'],
+  ['an empty file', '', 'Expected ECB euro reference rates'],
+  [
+    'a rate outside a day',
+    XML.replace('<Cube>', '<Cube><Cube currency="GBP" rate="0.85"/>'),
+    'Line 4, time: Required',
+  ],
   ['a zero rate', XML.replace('1.0895', '0'), 'rate: Expected a positive decimal'],
   ['an impossible date', XML.replace('2024-03-07', '2024-02-30'), 'time: Expected a date'],
   ['conflicting rates', XML.replace('2024-03-07', '2024-03-08'), 'USD on 2024-03-08 has two rates'],
