@@ -12,11 +12,14 @@ export const BOOKING_KEY: ReferenceKey = 'BOOKING:48120937';
 
 export const EMPTY = { isEmpty: true };
 export const BY_DOCUMENT = { containerNumber: undefined };
+export const OF_SIBLING = { containerNumber: SIBLING };
 export const BY_RAIL: Overrides = { mode: 'RAIL', vesselName: undefined };
 export const BY_TRUCK: Overrides = { mode: 'TRUCK', vesselName: undefined };
 export const AT_CUSTOMER: Overrides = { ...BY_TRUCK, facilityType: 'CLOC' };
 export const SECOND_VESSEL = { vesselName: 'Second' };
 export const THIRD_VESSEL = { vesselName: 'Third' };
+export const FOURTH_VESSEL = { vesselName: 'Fourth' };
+export const NEXT_BOOKING: Overrides = { documents: ['BOOKING:55500011'] };
 export const NEWER = { reportedAtMs: 1 };
 
 export function getDayTime(day: number) {

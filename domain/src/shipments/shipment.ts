@@ -46,7 +46,9 @@ const importMilestonesSchema = z.object({
   availableAt: offsetTimeSchema.describe('Discharge, or arrival at the inland terminal'),
   isForecast: z.boolean().describe('True while availableAt is an estimate'),
   gateOutAt: offsetTimeSchema.optional(),
-  emptyReturnAt: offsetTimeSchema.optional(),
+  emptyReturnAt: offsetTimeSchema
+    .optional()
+    .describe('The empty return, or else the reuse of the container'),
 });
 export type ImportMilestones = z.infer<typeof importMilestonesSchema>;
 

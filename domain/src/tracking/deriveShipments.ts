@@ -1,9 +1,7 @@
 import type { Container, Shipment } from '../shipments/shipment';
-import {
-  assignDocumentEvents,
-  groupJourneysByDocument,
-  type DocumentEvents,
-} from './documentLinks';
+import { isBookingCancelled } from './cancellation';
+import { groupJourneysByDocument, type DocumentEvents } from './documentGroups';
+import { assignDocumentEvents } from './documentLinks';
 import { deriveJourneyProgress } from './journeyProgress';
 import type { Journey } from './journeys';
 import {
@@ -13,7 +11,7 @@ import {
   type ReferenceKey,
 } from './referenceKey';
 import { summarizeJourneys } from './shipmentSummary';
-import { isActual, type TrackingEvent } from './trackingEvent';
+import { isActual, isVesselLoad, type TrackingEvent } from './trackingEvent';
 
 /** Journeys with all of their siblings, and the events of all their documents. */
 export interface DerivationScope {
@@ -33,10 +31,7 @@ function getLoadLocodes(journeys: Journey[]): string[] {
     .flatMap(({ events, emptyReturn }) =>
       events.filter(({ timeMs }) => timeMs < (emptyReturn?.timeMs ?? Infinity)),
     )
-    .filter(
-      (event) =>
-        event.code === 'LOAD' && event.mode === 'VESSEL' && isActual(event) && !event.isEmpty,
-    );
+    .filter(isVesselLoad);
   return [...new Set(loads.flatMap(({ locode }) => locode ?? []))];
 }
 
@@ -46,14 +41,17 @@ function deriveContainer(
   siblingLoadLocodes: string[],
 ): Container {
   const typedEvents = journey.events.filter(({ isoType }) => isoType);
+  const events = [...journey.events, ...documentEvents];
+  const source = {
+    events: events.filter(({ documentType }) => !documentType),
+    emptyReturn: journey.emptyReturn,
+    siblingLoadLocodes,
+    isCancelled: isBookingCancelled(events),
+  };
   return {
     number: journey.containerNumber,
     isoType: (typedEvents.findLast(isActual) ?? typedEvents[0])?.isoType ?? '',
-    ...deriveJourneyProgress({
-      events: [...journey.events, ...documentEvents].filter(({ documentType }) => !documentType),
-      emptyReturn: journey.emptyReturn,
-      siblingLoadLocodes: new Set(siblingLoadLocodes),
-    }),
+    ...deriveJourneyProgress(source, journey.reusedAt),
   };
 }
 
@@ -64,7 +62,12 @@ function buildShipment(
   documentEvents: TrackingEvent[] = [],
 ): DerivedShipment {
   const progress =
-    containers.length === 0 ? deriveJourneyProgress({ events: documentEvents }) : undefined;
+    containers.length === 0
+      ? deriveJourneyProgress({
+          events: documentEvents,
+          isCancelled: isBookingCancelled(documentEvents),
+        })
+      : undefined;
   const sortedContainers = containers.toSorted((left, right) =>
     left.number < right.number ? -1 : 1,
   );
@@ -78,7 +81,15 @@ function buildShipment(
   return { referenceKey, shipment };
 }
 
-/** The answer for each journey and each document in the scope, one at a time. */
+/**
+ * The answer for each journey and each document in the scope, one at a time. The stages are:
+ *
+ * 1. `journeys`: the caller splits each container's events into journeys.
+ * 2. `documentLinks`: events that name only a document are assigned to journeys.
+ * 3. `itinerary`: superseded versions and overtaken plans are dropped, and the rest form legs.
+ * 4. `journeyProgress`: the itinerary gives a container's status, destination, ETA and timeline.
+ * 5. `shipmentSummary`: a document's containers are summarized.
+ */
 export function* deriveShipments({
   journeys,
   documentEvents,

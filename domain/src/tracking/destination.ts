@@ -1,5 +1,5 @@
 import { isDoorArrival, type Itinerary } from './itinerary';
-import { isLegDone, isLegStarted, type Leg } from './legs';
+import { getLegArrival, isLegDone, isLegStarted, isLegToTerminal, type Leg } from './legs';
 import {
   isActual,
   isAtCustomerSite,
@@ -17,10 +17,6 @@ export interface TerminalStay {
   /** The actual event from which the container could be collected. */
   availability?: TrackingEvent;
   gateOut?: TrackingEvent;
-}
-
-export function getLegArrival({ endEvents }: Leg): TrackingEvent | undefined {
-  return endEvents.find(({ code }) => code === 'ARRI') ?? endEvents[0];
 }
 
 function isTruckPickup(event: TrackingEvent): boolean {
@@ -51,7 +47,7 @@ function getEventsAfter(leg: Leg, { cargoEvents, legs }: Itinerary): TrackingEve
 
 /** Undefined while the feed has named only a hub. */
 export function findFinalTerminalStay(itinerary: Itinerary): TerminalStay | undefined {
-  const leg = itinerary.legs.findLast(({ endEvents }) => !endEvents.some(isAtCustomerSite));
+  const leg = itinerary.legs.findLast(isLegToTerminal);
   const legArrival = leg && getLegArrival(leg);
   if (!leg || !legArrival || itinerary.hasUnknownOnwardLeg) return undefined;
 

@@ -9,12 +9,12 @@ import {
   deriveShipment,
   getDayTime,
   NEWER,
+  OF_SIBLING,
   SECOND_VESSEL,
   SIBLING,
 } from '../../../test/support/trackingEvents';
 import type { TrackingEvent } from './trackingEvent';
 
-const OF_SIBLING = { containerNumber: SIBLING };
 const GATE_INS = [createActual('GTIN', 'CNSHA', 0), createActual('GTIN', 'CNSHA', 0, OF_SIBLING)];
 const SAILING = [
   createActual('DEPA', 'CNSHA', 2, BY_DOCUMENT),
@@ -65,6 +65,35 @@ describe('an event linked by document', () => {
 
     expect(deriveContainer(events)).toMatchObject({ status: 'DISCHARGED', legsTotal: 1 });
   });
+
+  test('does not apply to the sibling of a container that the vessel has discharged', () => {
+    const events = [
+      createActual('DISC', 'DEHAM', 23, OF_SIBLING, SECOND_VESSEL),
+      createActual('DISC', 'DEHAM', 30),
+      createActual('DEPA', 'DEHAM', 31, BY_DOCUMENT),
+    ];
+
+    expect(deriveContainer(events, SIBLING)).toMatchObject({ status: 'DISCHARGED', legsTotal: 1 });
+  });
+
+  test.each([
+    ['train', BY_RAIL],
+    ['connecting vessel', SECOND_VESSEL],
+  ])(
+    'for a %s with no reported load applies only to the discharged container',
+    (_title, transport) => {
+      const events = [
+        ...SIBLING_ROLLED,
+        createActual('DISC', 'DEHAM', 31),
+        createActual('DEPA', 'DEHAM', 33, transport, BY_DOCUMENT),
+      ];
+
+      expect(deriveShipment(events).containers).toMatchObject([
+        { status: 'IN_TRANSIT' },
+        { status: 'GATE_IN' },
+      ]);
+    },
+  );
 
   test('for a train does not apply to a container that is still at sea', () => {
     const events = [

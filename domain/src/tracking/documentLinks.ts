@@ -1,11 +1,7 @@
-import { DAY_MS } from '../common/calendar';
+import type { DocumentEvents } from './documentGroups';
 import type { Journey } from './journeys';
-import {
-  filterByType,
-  getReferenceType,
-  hasConflictingDocuments,
-  type ReferenceKey,
-} from './referenceKey';
+import { hasConflictingDocuments, type ReferenceKey } from './referenceKey';
+import { dropSiblingPlans, isSplitBooking } from './splitBookings';
 import {
   hasVessel,
   isActual,
@@ -15,41 +11,9 @@ import {
   isOutbound,
   isSameLocation,
   isSameVessel,
+  REPORTING_TOLERANCE_MS,
   type TrackingEvent,
 } from './trackingEvent';
-
-/** Terminals and vessels report separately, so a load can be stamped after the departure. */
-const REPORTING_TOLERANCE_MS = DAY_MS;
-
-/** The events that name no container, by each document that they name. */
-export type DocumentEvents = Map<ReferenceKey, TrackingEvent[]>;
-
-/** The B/L of a journey that names only its booking, or the reverse, if there is exactly one. */
-function inferDocuments({ documents }: Journey, documentEvents: DocumentEvents): ReferenceKey[] {
-  const pairedDocuments = documents
-    .flatMap((document) => documentEvents.get(document) ?? [])
-    .flatMap((event) => event.documents);
-  const candidates = [...new Set(pairedDocuments)].filter(
-    (document) => filterByType(documents, getReferenceType(document)).length === 0,
-  );
-  return candidates.length === 1 ? candidates : [];
-}
-
-export function groupJourneysByDocument(
-  journeys: Journey[],
-  documentEvents: DocumentEvents,
-): Map<ReferenceKey, Journey[]> {
-  const groups = new Map<ReferenceKey, Journey[]>();
-  for (const document of documentEvents.keys()) groups.set(document, []);
-  for (const journey of journeys) {
-    for (const document of [...journey.documents, ...inferDocuments(journey, documentEvents)]) {
-      const group = groups.get(document) ?? [];
-      group.push(journey);
-      groups.set(document, group);
-    }
-  }
-  return groups;
-}
 
 function isOnVessel(journey: Journey, call: TrackingEvent): boolean {
   const vesselEvents = journey.events.filter(
@@ -80,7 +44,7 @@ function isLoadedFor(journey: Journey, event: TrackingEvent): boolean {
   return isActual(event) && isOnInlandTransport(journey, event);
 }
 
-/** A vessel sails on after the discharge, and that is no move of the container. */
+/** A vessel sails on after the discharge, and that moves neither the container nor a sibling. */
 function isKnownToBeAshore(journey: Journey, call: TrackingEvent): boolean {
   const hasUsedVessel = journey.events.some(
     (event) => isActual(event) && isSameVessel(event, call),
@@ -88,10 +52,31 @@ function isKnownToBeAshore(journey: Journey, call: TrackingEvent): boolean {
   return isActual(call) && hasUsedVessel && !isOnVessel(journey, call);
 }
 
+/** True when the container was discharged in time for `call`, whose load the feed has not sent. */
+function isDischargedFor(journey: Journey, call: TrackingEvent): boolean {
+  const lastVesselEvent = journey.events.findLast(
+    (event) => isActual(event) && event.mode === 'VESSEL' && event.timeMs <= call.timeMs,
+  );
+  if (!isActual(call) || lastVesselEvent?.code !== 'DISC') return false;
+  return call.mode !== 'VESSEL' || (isOutbound(call) && isSameLocation(lastVesselEvent, call));
+}
+
 /**
- * An event linked by document applies to the containers loaded on its vessel, or to all of the
- * document's containers while none is, so a rolled container does not inherit a sibling's voyage.
+ * An event linked by document applies to the containers loaded on its vessel, or to all that can
+ * be while none is, so a rolled container does not inherit a sibling's voyage.
  */
+function selectJourneys(event: TrackingEvent, documentJourneys: Journey[]): Journey[] {
+  const candidates = [...new Set(documentJourneys)].filter(
+    (journey) => !hasConflictingDocuments(journey.documents, event.documents),
+  );
+  if (event.documentType) return candidates;
+  const loaded = candidates.filter((journey) => isLoadedFor(journey, event));
+  if (loaded.length > 0) return loaded;
+  if (candidates.some((journey) => isKnownToBeAshore(journey, event))) return [];
+  const discharged = candidates.filter((journey) => isDischargedFor(journey, event));
+  return discharged.length > 0 ? discharged : candidates;
+}
+
 export function assignDocumentEvents(
   journeysByDocument: Map<ReferenceKey, Journey[]>,
   documentEvents: DocumentEvents,
@@ -99,17 +84,20 @@ export function assignDocumentEvents(
   const assignedEvents = new Map<Journey, TrackingEvent[]>();
   const allEvents = [...documentEvents.values()].flat();
   for (const event of new Map(allEvents.map((event) => [event.digest, event])).values()) {
-    const named = new Set(event.documents.flatMap((key) => journeysByDocument.get(key) ?? []));
-    const candidates = [...named].filter(
-      (journey) =>
-        !hasConflictingDocuments(journey.documents, event.documents) &&
-        !isKnownToBeAshore(journey, event),
-    );
-    const loaded = candidates.filter((journey) => isLoadedFor(journey, event));
-    for (const journey of loaded.length > 0 ? loaded : candidates) {
+    const documentJourneys = event.documents.flatMap((key) => journeysByDocument.get(key) ?? []);
+    for (const journey of selectJourneys(event, documentJourneys)) {
       const events = assignedEvents.get(journey) ?? [];
       events.push(event);
       assignedEvents.set(journey, events);
+    }
+  }
+
+  for (const [document, journeys] of journeysByDocument) {
+    if (!isSplitBooking(journeys)) continue;
+    const bookingEvents = documentEvents.get(document) ?? [];
+    for (const journey of journeys) {
+      const events = assignedEvents.get(journey) ?? [];
+      assignedEvents.set(journey, dropSiblingPlans(journey, events, bookingEvents));
     }
   }
   return assignedEvents;

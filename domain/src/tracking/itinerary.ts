@@ -1,4 +1,6 @@
+import { isLastLegToHub } from './hubs';
 import { buildLegs, type Leg } from './legs';
+import { dropMissedSailings, findReversedLoads } from './missedSailings';
 import { dropOvertakenPlans } from './overtakenPlans';
 import { selectWinningVersions } from './precedence';
 import {
@@ -7,12 +9,10 @@ import {
   isAtCustomerSite,
   isByRailOrBarge,
   isCargoMovement,
-  isGateOut,
   isSameLocation,
   isSameVessel,
   type TrackingEvent,
 } from './trackingEvent';
-import { findReversedLoads } from './vesselChanges';
 
 const DOOR_ARRIVAL_CODES = ['ARRI', 'GTIN', 'DROP', 'DISC'];
 
@@ -21,7 +21,8 @@ export interface ItinerarySource {
   events: TrackingEvent[];
   emptyReturn?: TrackingEvent;
   /** The ports where containers under the same documents were loaded on a vessel. */
-  siblingLoadLocodes?: Set<string>;
+  siblingLoadLocodes?: string[];
+  isCancelled: boolean;
 }
 
 /** What happened to one container and what is still expected, with contradictions resolved. */
@@ -35,6 +36,7 @@ export interface Itinerary {
   hasUnknownOnwardLeg: boolean;
   doorDelivery?: TrackingEvent;
   emptyReturn?: TrackingEvent;
+  isCancelled: boolean;
 }
 
 export function isDoorArrival(event: TrackingEvent): boolean {
@@ -44,19 +46,6 @@ export function isDoorArrival(event: TrackingEvent): boolean {
 function isMainCarriage(event: TrackingEvent): boolean {
   const isByWaterOrRail = event.mode === 'VESSEL' || isByRailOrBarge(event);
   return isByWaterOrRail && isCargoMovement(event) && !isAtCustomerSite(event);
-}
-
-/** Drops the reversed loads, and the sailings of a vessel that did not load the container again. */
-function dropMissedSailings(
-  events: TrackingEvent[],
-  reversedLoads: TrackingEvent[],
-): TrackingEvent[] {
-  const remaining = events.filter((event) => !reversedLoads.includes(event));
-  const loads = remaining.filter((event) => isActual(event) && event.code === 'LOAD');
-  const missed = reversedLoads.filter(
-    (reversed) => !loads.some((load) => isSameVessel(load, reversed)),
-  );
-  return remaining.filter((event) => !missed.some((reversed) => isSameVessel(event, reversed)));
 }
 
 /** Feeds often give no facility type for the consignee's site, where the last truck leg ends. */
@@ -85,25 +74,13 @@ function findDoorDelivery(actuals: TrackingEvent[]): TrackingEvent | undefined {
     : actuals.slice(lastCarriageIndex).find(isDoorArrival);
 }
 
-function isLastLegToHub(legs: Leg[], { events, siblingLoadLocodes }: ItinerarySource): boolean {
-  const end = legs.at(-1)?.endEvents[0];
-  if (!end) return false;
-  const isPreCarriage =
-    legs.every(({ mode }) => mode !== 'VESSEL') &&
-    events.some((event) => event.isEmpty && isGateOut(event) && event.timeMs < end.timeMs);
-  return (
-    isPreCarriage ||
-    Boolean(end.locode && siblingLoadLocodes?.has(end.locode)) ||
-    events.some((event) => event.isTransshipment && isSameLocation(event, end))
-  );
-}
-
 export function buildItinerary(source: ItinerarySource): Itinerary {
-  const { emptyReturn } = source;
-  const journeyEvents = dropStrayEvents(source);
+  const { emptyReturn, siblingLoadLocodes, isCancelled } = source;
+  const journeyEvents = dropStrayEvents(source).filter((event) => isActual(event) || !isCancelled);
   const reversedLoads = findReversedLoads(journeyEvents);
   const winningVersions = selectWinningVersions(dropMissedSailings(journeyEvents, reversedLoads));
   const events = inferCustomerSite(dropOvertakenPlans(winningVersions));
+
   const actuals = events.filter(isActual);
   const doorDelivery = findDoorDelivery(actuals);
   const plans = events.filter((event) => !isActual(event) && (event.isEmpty || !doorDelivery));
@@ -114,8 +91,10 @@ export function buildItinerary(source: ItinerarySource): Itinerary {
     timeline: [...history, ...plans],
     cargoEvents,
     legs,
-    hasUnknownOnwardLeg: !doorDelivery && !emptyReturn && isLastLegToHub(legs, source),
+    hasUnknownOnwardLeg:
+      !doorDelivery && !emptyReturn && isLastLegToHub(legs, source.events, siblingLoadLocodes),
     doorDelivery,
     emptyReturn,
+    isCancelled,
   };
 }

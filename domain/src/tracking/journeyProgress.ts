@@ -1,22 +1,17 @@
+import type { OffsetTime } from '../common/primitives';
 import type { Container, ImportMilestones, ShipmentLocation } from '../shipments/shipment';
 import {
   findDelivery,
   findFinalArrival,
   findFinalTerminalStay,
-  getLegArrival,
   type TerminalStay,
 } from './destination';
+import { findEtaEvent, isInfeasibleEstimate } from './eta';
 import { buildItinerary, type Itinerary, type ItinerarySource } from './itinerary';
 import { isLegDone } from './legs';
 import { getUndeliveredStatus } from './status';
 import { buildTimeline, getEventLocation } from './timeline';
-import {
-  hasLocation,
-  isActual,
-  isInbound,
-  isTransportEvent,
-  type TrackingEvent,
-} from './trackingEvent';
+import { hasLocation, isActual, isInbound, type TrackingEvent } from './trackingEvent';
 
 type JourneyProgress = Omit<Container, 'number' | 'isoType'>;
 
@@ -27,23 +22,6 @@ function findOrigin({ cargoEvents, legs }: Itinerary): TrackingEvent | undefined
   return origin && !isInbound(origin) ? origin : undefined;
 }
 
-/** The arrival at the destination, or else the expected arrival at the furthest known hub. */
-function findEtaEvent(
-  { legs, cargoEvents }: Itinerary,
-  finalArrival?: TrackingEvent,
-): TrackingEvent | undefined {
-  if (finalArrival && isActual(finalArrival)) return finalArrival;
-  const arrivals = [...legs.filter((leg) => !isLegDone(leg)).map(getLegArrival), finalArrival];
-  // After a delay upstream, a connection's old estimate can precede the call that feeds it.
-  const calls = cargoEvents.filter(isTransportEvent);
-  return arrivals.findLast(
-    (arrival) =>
-      arrival &&
-      (arrival !== finalArrival ||
-        calls.every((call) => call.mode === 'TRUCK' || call.timeMs <= arrival.timeMs)),
-  );
-}
-
 /** The current or next vessel, or the last one once all have arrived. */
 function findVesselEvent({ legs }: Itinerary): TrackingEvent | undefined {
   const vesselLegs = legs.filter(({ mode }) => mode === 'VESSEL');
@@ -51,17 +29,27 @@ function findVesselEvent({ legs }: Itinerary): TrackingEvent | undefined {
   return leg && [...leg.startEvents, ...leg.endEvents].find(({ vesselName }) => vesselName);
 }
 
-function getImportMilestones(stay: TerminalStay, itinerary: Itinerary): ImportMilestones {
+function getImportMilestones(
+  stay: TerminalStay,
+  itinerary: Itinerary,
+  reusedAt?: OffsetTime,
+): ImportMilestones | undefined {
+  if (!stay.availability && isInfeasibleEstimate(stay.arrival, itinerary)) return undefined;
+  const gateOut = stay.gateOut ?? itinerary.doorDelivery;
   return {
     terminal: getEventLocation(stay.arrival, itinerary),
     availableAt: (stay.availability ?? stay.arrival).time,
     isForecast: !stay.availability,
-    gateOutAt: (stay.gateOut ?? itinerary.doorDelivery)?.time,
-    emptyReturnAt: itinerary.emptyReturn?.time,
+    gateOutAt: gateOut?.time,
+    emptyReturnAt: itinerary.emptyReturn?.time ?? (gateOut && reusedAt),
   };
 }
 
-export function deriveJourneyProgress(source: ItinerarySource): JourneyProgress {
+/** `reusedAt` is the start of the container's next journey. */
+export function deriveJourneyProgress(
+  source: ItinerarySource,
+  reusedAt?: OffsetTime,
+): JourneyProgress {
   const itinerary = buildItinerary(source);
   const stay = findFinalTerminalStay(itinerary);
   const finalArrival = findFinalArrival(itinerary, stay);
@@ -88,6 +76,6 @@ export function deriveJourneyProgress(source: ItinerarySource): JourneyProgress 
     legsTotal,
     deliveredAt: delivery?.time,
     events,
-    importMilestones: stay && getImportMilestones(stay, itinerary),
+    importMilestones: stay && getImportMilestones(stay, itinerary, reusedAt),
   };
 }

@@ -7,11 +7,11 @@ import {
   deriveContainer,
   deriveShipment,
   EMPTY,
+  getDayTime,
+  NEXT_BOOKING,
 } from '../../../test/support/trackingEvents';
 import { splitJourneys } from './journeys';
-import type { TrackingEvent } from './trackingEvent';
 
-const NEXT_BOOKING: Partial<TrackingEvent> = { documents: ['BOOKING:55500011'] };
 const NO_DOCUMENTS = { documents: [] };
 
 function createJourney(overrides = {}) {
@@ -64,6 +64,24 @@ describe.each([
       deriveContainer(firstJourney),
     );
   });
+});
+
+test('a reuse without an empty return stops the detention clock of the first journey', () => {
+  const events = [...createJourney().slice(0, -1), createActual('GTIN', 'DEHAM', 42, NEXT_BOOKING)];
+
+  expect(deriveShipment(events).containers[0].importMilestones?.emptyReturnAt).toBe(getDayTime(42));
+});
+
+test.each([
+  [1, 'DISCHARGED'],
+  [5, 'GATE_IN'],
+])('without documents, a laden container back in port after %i days is %s', (dayCount, status) => {
+  const events = [
+    ...createJourney(NO_DOCUMENTS).slice(0, -1),
+    createActual('GTIN', 'DEHAM', 32 + dayCount, NO_DOCUMENTS, { facilityType: 'POTE' }),
+  ];
+
+  expect(deriveContainer(events).status).toBe(status);
 });
 
 test('a booking keeps its own journey after the container is reused', () => {

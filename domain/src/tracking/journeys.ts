@@ -1,22 +1,24 @@
 import { DAY_MS } from '../common/calendar';
+import type { OffsetTime } from '../common/primitives';
 import { hasConflictingDocuments, hasSharedDocument, type ReferenceKey } from './referenceKey';
 import {
   compareByTime,
   isActual,
+  isActualMovement,
   isByRailOrBarge,
   isCargoMovement,
   isGateIn,
   isGateOut,
   isInbound,
-  isMovement,
   isOutbound,
   isSameLocation,
   isTransportEvent,
   type TrackingEvent,
 } from './trackingEvent';
 
-/** A laden container that comes back this long after its import gate-out holds new cargo. */
-const MAX_TRANSFER_MS = 10 * DAY_MS;
+/** A laden container that is gated in later than this after its import gate-out holds new cargo. */
+const MAX_PORT_TRANSFER_MS = 3 * DAY_MS;
+const MAX_INLAND_TRANSFER_MS = 10 * DAY_MS;
 const EXPORT_CODES = ['STUF', 'PICK', 'GTIN', 'LOAD'];
 
 /** One use of a container, from the empty release to the empty return. */
@@ -26,12 +28,10 @@ export interface Journey {
   /** Each event of the container is in exactly one journey, stray events after the end included. */
   events: TrackingEvent[];
   emptyReturn?: TrackingEvent;
+  /** The start of the next journey, if this one has no empty return. */
+  reusedAt?: OffsetTime;
   /** A lookup by container number shows this journey. */
   isCurrent: boolean;
-}
-
-function isActualMovement(event: TrackingEvent): boolean {
-  return isActual(event) && isMovement(event);
 }
 
 /** Transport events do not say whether the container is laden. */
@@ -41,6 +41,14 @@ function hasCargo({ events }: Journey): boolean {
 
 function isEmptyRelease(event: TrackingEvent): boolean {
   return event.isEmpty && isGateOut(event);
+}
+
+/** True when the empty container was released, then returned or reused without carrying cargo. */
+export function isUnusedRelease(journey: Journey): boolean {
+  if (hasCargo(journey)) return false;
+  const movements = journey.events.filter(isActualMovement);
+  const isReturned = movements.slice(-1).some(isGateIn);
+  return movements.some(isEmptyRelease) && (isReturned || journey.reusedAt !== undefined);
 }
 
 function isExportMovement(event: TrackingEvent): boolean {
@@ -64,7 +72,10 @@ function isStartOfNextJourney(journey: Journey, event: TrackingEvent): boolean {
   if (!isExportMovement(event) || !journey.events.some(isInbound)) return false;
   if (previous.isEmpty || previous.code === 'STRP') return true;
   const hasLeftByRoad = ['GTOT', 'DROP'].includes(previous.code) && !isByRailOrBarge(previous);
-  return hasLeftByRoad && event.timeMs - previous.timeMs > MAX_TRANSFER_MS;
+  const isBackInPort =
+    isGateIn(event) && event.facilityType === 'POTE' && isSameLocation(previous, event);
+  const maxTransferMs = isBackInPort ? MAX_PORT_TRANSFER_MS : MAX_INLAND_TRANSFER_MS;
+  return hasLeftByRoad && event.timeMs - previous.timeMs > maxTransferMs;
 }
 
 function findByDocument(journeys: Journey[], { documents }: TrackingEvent): Journey | undefined {
@@ -80,17 +91,17 @@ function findContinuedJourney(journeys: Journey[], event: TrackingEvent): Journe
   return journey && !isStartOfNextJourney(journey, event) ? journey : undefined;
 }
 
-function getStartMs(journey?: Journey): number {
-  return journey?.events.find(isActualMovement)?.timeMs ?? Infinity;
+function findStart(journey?: Journey): TrackingEvent | undefined {
+  return journey?.events.find(isActualMovement);
 }
 
 /** Plans and shipment events join the first journey that had not ended by their time. */
 function findByTime(journeys: Journey[], event: TrackingEvent): Journey | undefined {
-  const journey = journeys.find(
-    ({ emptyReturn, documents }, index) =>
-      event.timeMs <= (emptyReturn?.timeMs ?? getStartMs(journeys[index + 1])) &&
-      !hasConflictingDocuments(documents, event.documents),
-  );
+  const journey = journeys.find(({ emptyReturn, documents }, index) => {
+    const end = emptyReturn ?? findStart(journeys[index + 1]);
+    const hasEnded = end !== undefined && end.timeMs < event.timeMs;
+    return !hasEnded && !hasConflictingDocuments(documents, event.documents);
+  });
   return journey ?? (event.documents.length === 0 ? journeys.at(-1) : undefined);
 }
 
@@ -149,5 +160,9 @@ export function splitJourneys(containerNumber: string, events: TrackingEvent[]):
     addEvent(event, findByDocument(journeys, event) ?? findByTime(journeys, event));
   }
   const currentJourney = findCurrentJourney(journeys);
-  return journeys.map((journey) => ({ ...journey, isCurrent: journey === currentJourney }));
+  return journeys.map((journey, index) => ({
+    ...journey,
+    reusedAt: journey.emptyReturn ? undefined : findStart(journeys[index + 1])?.time,
+    isCurrent: journey === currentJourney,
+  }));
 }

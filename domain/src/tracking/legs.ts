@@ -28,6 +28,15 @@ export function isLegStarted(leg: Leg): boolean {
   return leg.startEvents.some(isActual) || isLegDone(leg);
 }
 
+export function getLegArrival({ endEvents }: Leg): TrackingEvent | undefined {
+  return endEvents.find(({ code }) => code === 'ARRI') ?? endEvents[0];
+}
+
+/** False for a leg to the consignee's door. */
+export function isLegToTerminal(leg: Leg): boolean {
+  return !leg.endEvents.some(isAtCustomerSite);
+}
+
 /** Gate events make no leg, and neither does a lift on or off a truck. */
 function isLegEvent(event: TrackingEvent): boolean {
   return event.mode === 'TRUCK' ? isTransportEvent(event) : isOutbound(event) || isInbound(event);

@@ -4,6 +4,7 @@ import {
   createEstimate,
   createPlan,
   deriveContainer,
+  FOURTH_VESSEL,
   getDayTime,
   listPlans,
   NEWER,
@@ -57,12 +58,11 @@ describe('a rolled vessel', () => {
   });
 
   test('a new routing replaces both vessels and the hub', () => {
-    const fourthVessel = { vesselName: 'Fourth' };
     const newPlan = [
       createEstimate('DEPA', 'CNSHA', 5, THIRD_VESSEL, NEWER),
       createEstimate('ARRI', 'MYTPP', 11, THIRD_VESSEL, NEWER),
-      createEstimate('DEPA', 'MYTPP', 14, fourthVessel, NEWER),
-      createEstimate('ARRI', 'DEHAM', 38, fourthVessel, NEWER),
+      createEstimate('DEPA', 'MYTPP', 14, FOURTH_VESSEL, NEWER),
+      createEstimate('ARRI', 'DEHAM', 38, FOURTH_VESSEL, NEWER),
     ];
 
     expect(listPlans([GATE_IN, ...HUB_PLAN, ...newPlan])).toEqual([

@@ -5,11 +5,10 @@ import {
   createPlan,
   deriveShipment,
   getDayTime,
+  OF_SIBLING,
   SECOND_VESSEL,
-  SIBLING,
 } from '../../../test/support/trackingEvents';
 
-const OF_SIBLING = { containerNumber: SIBLING };
 const BOTH_DISCHARGED = [{}, OF_SIBLING].flatMap((owner) => [
   createActual('LOAD', 'CNSHA', 1, owner),
   createActual('DISC', 'DEHAM', 30, owner),

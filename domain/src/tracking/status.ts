@@ -1,18 +1,12 @@
 import type { ShipmentStatus } from '../shipments/shipment';
 import type { TerminalStay } from './destination';
 import type { Itinerary } from './itinerary';
-import { isLegDone, isLegStarted } from './legs';
-import { isActual, isGateIn, isGateOut, isMovement, isTransportEvent } from './trackingEvent';
-
-const CANCELLATION_CODES = ['REJE', 'VOID', 'CANC'];
+import { isLegDone, isLegStarted, isLegToTerminal } from './legs';
+import { isActual, isActualMovement, isGateIn, isGateOut, isTransportEvent } from './trackingEvent';
 
 function getStatusBeforeFirstLeg({ timeline, cargoEvents }: Itinerary): ShipmentStatus {
-  const actuals = timeline.filter(isActual);
-  const lastMovement = actuals.findLast(isMovement);
-  if (!lastMovement) {
-    const bookingEvent = actuals.findLast(({ documentType }) => documentType === 'BKG');
-    return bookingEvent && CANCELLATION_CODES.includes(bookingEvent.code) ? 'UNKNOWN' : 'BOOKED';
-  }
+  const lastMovement = timeline.findLast(isActualMovement);
+  if (!lastMovement) return 'BOOKED';
   if (lastMovement.isEmpty && isGateIn(lastMovement)) return 'UNKNOWN';
   if (lastMovement.code === 'DISC' || cargoEvents.filter(isActual).some(isGateIn)) return 'GATE_IN';
   const isLeavingPort =
@@ -21,7 +15,9 @@ function getStatusBeforeFirstLeg({ timeline, cargoEvents }: Itinerary): Shipment
 }
 
 export function getUndeliveredStatus(itinerary: Itinerary, stay?: TerminalStay): ShipmentStatus {
-  const { legs, cargoEvents, hasUnknownOnwardLeg } = itinerary;
+  const { legs, cargoEvents, hasUnknownOnwardLeg, isCancelled } = itinerary;
+  if (isCancelled) return 'UNKNOWN';
+
   const leg = legs.findLast(isLegStarted);
   const lastEvent = cargoEvents.findLast(isActual);
   if (!leg || !lastEvent) return getStatusBeforeFirstLeg(itinerary);
@@ -34,9 +30,13 @@ export function getUndeliveredStatus(itinerary: Itinerary, stay?: TerminalStay):
   }
 
   if (isGateOut(lastEvent)) return 'IN_TRANSIT';
-  const isAtHub = hasUnknownOnwardLeg || leg !== legs.at(-1);
+  const laterLegs = legs.slice(legs.indexOf(leg) + 1);
+  const isAtHub = hasUnknownOnwardLeg || laterLegs.some(isLegToTerminal);
   if (!isAtHub && stay?.availability) return 'DISCHARGED';
-  if (isGateIn(lastEvent)) return hasSailed ? 'IN_TRANSIT' : 'GATE_IN';
+  if (isGateIn(lastEvent)) {
+    if (!hasSailed) return 'GATE_IN';
+    return isAtHub ? 'TRANSSHIPMENT' : 'IN_TRANSIT';
+  }
   const isOnBoard = leg.endEvents.filter(isActual).every(isTransportEvent);
   if (isOnBoard) return 'IN_TRANSIT';
   return isAtHub ? 'TRANSSHIPMENT' : 'DISCHARGED';

@@ -1,9 +1,13 @@
+import { DAY_MS } from '../common/calendar';
 import type { OffsetTime } from '../common/primitives';
 import type { TransportMode } from '../common/transportMode';
 import type { ReferenceKey } from './referenceKey';
 
 /** The DCSA codes that move a container, in the order assumed for events with equal times. */
 export const MOVEMENT_CODES = 'STUF ARRI DISC PICK GTOT GTIN DROP STRP LOAD DEPA'.split(' ');
+
+/** Terminals and vessels report separately, so a load can be stamped after the departure. */
+export const REPORTING_TOLERANCE_MS = DAY_MS;
 
 /** All that is kept of a DCSA event. Parties, addresses, seals and free text are never stored. */
 export interface EventContent {
@@ -43,8 +47,17 @@ export function isActual(event: Pick<EventContent, 'classifier'>): boolean {
   return event.classifier === 'ACT';
 }
 
-export function isMovement(event: EventContent): boolean {
+function isMovement(event: EventContent): boolean {
   return MOVEMENT_CODES.includes(event.code);
+}
+
+export function isActualMovement(event: TrackingEvent): boolean {
+  return isActual(event) && isMovement(event);
+}
+
+/** The actual load of a laden container on a vessel. */
+export function isVesselLoad(event: TrackingEvent): boolean {
+  return event.code === 'LOAD' && event.mode === 'VESSEL' && isActual(event) && !event.isEmpty;
 }
 
 export function isCargoMovement(event: TrackingEvent): boolean {

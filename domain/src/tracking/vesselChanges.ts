@@ -76,18 +76,3 @@ export function dropReplacedVessels(events: TrackingEvent[]): TrackingEvent[] {
   const droppedCalls = new Set([...replacedCalls, ...disconnected.flat()]);
   return events.filter((event) => !droppedCalls.has(event));
 }
-
-/** The loads and discharges of a container that was taken off again in its port of loading. */
-export function findReversedLoads(events: TrackingEvent[]): TrackingEvent[] {
-  const loads = events.filter((event) => isActual(event) && event.code === 'LOAD');
-  const discharges = events.filter((event) => isActual(event) && event.code === 'DISC');
-  return discharges.flatMap((discharge) => {
-    const reversedLoads = loads.filter(
-      (load) =>
-        load.timeMs < discharge.timeMs &&
-        isSameLocation(load, discharge) &&
-        isSameVessel(load, discharge),
-    );
-    return reversedLoads.length > 0 ? [...reversedLoads, discharge] : [];
-  });
-}

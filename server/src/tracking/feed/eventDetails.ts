@@ -6,6 +6,7 @@ import type { DcsaEvent } from './dcsaEventSchema';
 const CARRIAGE_CODES = ['LOAD', 'DEPA', 'ARRI', 'DISC'];
 const DOOR_CODES = ['STUF', 'STRP', 'PICK', 'DROP'];
 const LOCODE_PATTERN = /^[A-Z]{2}[A-Z0-9]{3}$/;
+const UNNAMED_VESSEL_PATTERN = /^(TB[ADN]|TO BE (ADVISED|ANNOUNCED|NAMED|NOMINATED)|UNKNOWN)$/i;
 const TRANSSHIPMENT_PATTERN = /trans[- ]?s?hip|\bT\/S\b/i;
 
 export type EventDetails = Omit<EventContent, 'containerNumber' | 'documents'>;
@@ -36,10 +37,18 @@ function readFacilityType(event: DcsaEvent, code: string): string | undefined {
   return statedType ?? (DOOR_CODES.includes(code) && !mayBeEmptyReturn ? 'CLOC' : undefined);
 }
 
-/** "GDYNIA" becomes "Gdynia". A name in mixed case is left as it is. */
+/** "NEWARK, NJ" becomes "Newark, NJ". A name in mixed case is left as it is. */
 function normalizeLetterCase(name: string): string {
   if (name !== name.toUpperCase()) return name;
-  return name.replace(/(?<=\p{L})\p{L}+/gu, (letters) => letters.toLowerCase());
+  return name
+    .replace(/(?<=\p{L})\p{L}+/gu, (letters) => letters.toLowerCase())
+    .replace(/, ?\p{L}{2}(?=,|$)/gu, (regionCode) => regionCode.toUpperCase());
+}
+
+export function readLocode({ eventLocation, transportCall }: DcsaEvent): string | undefined {
+  return [eventLocation, transportCall, transportCall?.location]
+    .map((source) => source?.UNLocationCode?.replace(' ', '') ?? '')
+    .find((candidate) => LOCODE_PATTERN.test(candidate));
 }
 
 function readLocation(
@@ -49,9 +58,6 @@ function readLocation(
 ): Pick<EventDetails, 'locode' | 'locationName' | 'facilityType'> {
   const { eventLocation, transportCall } = event;
   const callLocation = transportCall?.location;
-  const locode = [eventLocation, transportCall, callLocation]
-    .map((source) => source?.UNLocationCode?.replace(' ', '') ?? '')
-    .find((candidate) => LOCODE_PATTERN.test(candidate));
   const facilityType = readFacilityType(event, code);
   const isTruckCall = mode === 'TRUCK' && CARRIAGE_CODES.includes(code);
   // The name of a customer's site names the customer, so only its city is kept.
@@ -62,7 +68,11 @@ function readLocation(
     : (eventLocation?.locationName ?? callLocation?.locationName);
   const city = eventLocation?.address?.city ?? callLocation?.address?.city;
   const name = city ?? siteName;
-  return { locode, locationName: name && normalizeLetterCase(name), facilityType };
+  return {
+    locode: readLocode(event),
+    locationName: name && normalizeLetterCase(name),
+    facilityType,
+  };
 }
 
 function readVessel(
@@ -74,7 +84,9 @@ function readVessel(
   return {
     // Feeders without a known IMO number share placeholders such as 0000000 and 9999999.
     vesselImo: vessel?.vesselIMONumber?.match(/(?!0{7}|9{7})\d{7}$/)?.[0],
-    vesselName: vessel?.vesselName,
+    vesselName: UNNAMED_VESSEL_PATTERN.test(vessel?.vesselName ?? '')
+      ? undefined
+      : vessel?.vesselName,
     voyage: voyage ?? carrierVoyageNumber ?? exportVoyageNumber ?? importVoyageNumber,
   };
 }

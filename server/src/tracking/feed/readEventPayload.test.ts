@@ -7,8 +7,12 @@ const events = createEventBuilder({ container: CONTAINER });
 const LOAD = events.load('CNSHA', TIME, { booking: '48120937' });
 const DEPARTURE = events.depart('CNSHA', TIME);
 
+async function findTimeZone(locode: string) {
+  return locode === 'DEHAM' ? 'Europe/Berlin' : undefined;
+}
+
 function readPayload(payload: unknown) {
-  return readEventPayload(JSON.stringify(payload));
+  return readEventPayload(JSON.stringify(payload), findTimeZone);
 }
 
 async function readEvent(event: unknown) {
@@ -74,7 +78,22 @@ test.each([
   ['{"vesselSchedules": []}', 'Expected an array of DCSA events'],
   ['[{"carrierServiceCode": "FE1"}]', 'no valid event'],
 ])('the payload %s is refused', async (text, cause) => {
-  await expect(readEventPayload(text)).rejects.toThrow(cause);
+  await expect(readEventPayload(text, findTimeZone)).rejects.toThrow(cause);
+});
+
+test.each([
+  ['2026-01-15T18:00:00', '2026-01-15T18:00:00+01:00'],
+  ['2026-07-15 18:00', '2026-07-15T18:00:00+02:00'],
+])("the time %s without an offset is read in its location's time zone", async (time, expected) => {
+  const { details } = await readEvent(events.discharge('DEHAM', time));
+
+  expect(details.time).toBe(expected);
+});
+
+test.each(['TBN', 'To be nominated'])('"%s" is no vessel name', async (vessel) => {
+  const { details } = await readEvent(events.load('CNSHA', TIME, { vessel }));
+
+  expect(details.vesselName).toBeUndefined();
 });
 
 describe('a transport event', () => {
@@ -155,6 +174,7 @@ test("a gate event does not take the booked vessel's mode", async () => {
 
 test.each([
   ['PUERTO LIMÓN', 'Puerto Limón'],
+  ['NEWARK, NJ', 'Newark, NJ'],
   ['Eurogate CT', 'Eurogate CT'],
 ])('the location name %s reads %s', async (locationName, expected) => {
   const { details } = await readEvent(events.load('CRLIO', TIME, { locationName }));

@@ -11,6 +11,7 @@ import {
 import { parseDcsaEvent } from './dcsaEventSchema';
 import { readEventDetails, type EventDetails } from './eventDetails';
 import { readEventLinks, type EventLink } from './eventLinks';
+import { readLocalEventTime, type TimeZoneFinder } from './localEventTime';
 
 const MAX_EVENTS_PER_PAYLOAD = 200_000;
 const MAX_DOCUMENTS_PER_CONTAINER = 200;
@@ -47,7 +48,11 @@ function parseEventList(text: string): unknown[] {
   );
 }
 
-function readEvent(item: unknown, position: number): FeedEvent | SkippedEvent {
+async function readEvent(
+  item: unknown,
+  position: number,
+  findTimeZone: TimeZoneFinder,
+): Promise<FeedEvent | SkippedEvent> {
   const { data: event, error } = parseDcsaEvent(item);
   if (error) {
     const [reason = ''] = error.issues.map(
@@ -55,7 +60,8 @@ function readEvent(item: unknown, position: number): FeedEvent | SkippedEvent {
     );
     return { position, outcome: 'invalid', reason };
   }
-  const time = parseTimestamp(event.eventDateTime);
+  const time =
+    parseTimestamp(event.eventDateTime) ?? (await readLocalEventTime(event, findTimeZone));
   if (!time) return { position, outcome: 'invalid', reason: `eventDateTime: ${TIMESTAMP_MESSAGE}` };
   const code =
     event.equipmentEventTypeCode ?? event.transportEventTypeCode ?? event.shipmentEventTypeCode;
@@ -98,6 +104,7 @@ function findFallbackLink(events: FeedEvent[]): EventLink | undefined {
 /** One bad event does not refuse the payload, unless the payload has no valid event at all. */
 export async function readEventPayload(
   text: string,
+  findTimeZone: TimeZoneFinder,
 ): Promise<{ events: FeedEvent[]; skippedEvents: SkippedEvent[] }> {
   const items = parseEventList(text);
   if (items.length > MAX_EVENTS_PER_PAYLOAD) {
@@ -109,7 +116,7 @@ export async function readEventPayload(
   const skippedEvents: SkippedEvent[] = [];
   for (const [index, item] of items.entries()) {
     if (index % EVENTS_PER_YIELD === 0) await yieldToEventLoop();
-    const result = readEvent(item, index + 1);
+    const result = await readEvent(item, index + 1, findTimeZone);
     if ('outcome' in result) skippedEvents.push(result);
     else events.push(result);
   }
