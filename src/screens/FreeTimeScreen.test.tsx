@@ -79,3 +79,9 @@ test('the what-if total names a clock that has no tariff', async () => {
 
   expect(screen.getByText(/^Detention is not included/)).toBeOnTheScreen();
 });
+
+test('after pick-up, the screen still says that detention has no tariff', async () => {
+  await renderFreeTime({ availableAt: createEventTime(-30), gateOutAt: createEventTime(-28) });
+
+  expect(screen.getByText(/^Detention is not included/)).toBeOnTheScreen();
+});

@@ -129,6 +129,22 @@ describe('counting', () => {
     expect(clock).toMatchObject({ lastFreeDay: '2026-12-16', daysUsed: 10, amount: 135 });
   });
 
+  test('a holiday on a Friday and Saturday weekend is skipped once', () => {
+    const [clock] = computeTestClocks({
+      tariffs: [createClockTariff({ dayCounting: 'WORKING' })],
+      calendar: { weekendDays: ['FRI', 'SAT'], holidays: ['2026-12-11', '2026-12-13'] },
+      today: 20,
+    });
+
+    expect(clock).toMatchObject({ lastFreeDay: '2026-12-15', daysUsed: 10, amount: 135 });
+  });
+
+  test('contract free days beyond the first tier leave only the later rate', () => {
+    const [clock] = computeTestClocks({ contractFreeDays: { DEMURRAGE: 16 }, today: 22 });
+
+    expect(clock.chargeLines).toMatchObject([{ fromDay: 17, toDay: 18, amount: 160 }]);
+  });
+
   test('a calendar-day tariff ignores the working calendar', () => {
     const calendar = { weekendDays: ['SAT', 'SUN'], holidays: ['2026-12-08'] };
 
@@ -213,6 +229,16 @@ describe('findUrgentClock', () => {
       daysLeft: -4,
       amount: 270,
     });
+  });
+
+  test('keeps the demurrage in the amount once detention runs', () => {
+    const clocks = computeTestClocks({
+      tariffs: SEPARATE_TARIFFS,
+      milestones: { gateOutAt: getTime(15) },
+      today: 20,
+    });
+
+    expect(findUrgentClock(clocks)).toMatchObject({ kind: 'DETENTION', amount: 4 * 45 + 60 });
   });
 
   test('ignores forecasts and stopped clocks', () => {

@@ -1,6 +1,6 @@
 import moment from 'moment';
 import { z } from 'zod';
-import { addDays, countDaysBetween } from '../common/calendar';
+import { addDays, countDaysBetween, DAY_MS } from '../common/calendar';
 import { localDateSchema, type LocalDate } from '../common/primitives';
 
 /** In the order of `moment().day()`. */
@@ -15,9 +15,19 @@ export type WorkingCalendar = z.infer<typeof workingCalendarSchema>;
 /** The calendar of a tariff that counts calendar days. */
 export const EVERY_DAY_CALENDAR: WorkingCalendar = { weekendDays: [], holidays: [] };
 
-function isWorkingDay(date: LocalDate, { weekendDays, holidays }: WorkingCalendar): boolean {
-  const weekday = WEEKDAYS[moment.utc(date).day()];
-  return weekendDays.every((weekendDay) => weekendDay !== weekday) && !holidays.includes(date);
+/** The predicate takes an offset from `firstDate`, because parsing a date for each day is slow. */
+function createWorkingDayPredicate(
+  firstDate: LocalDate,
+  { weekendDays, holidays }: WorkingCalendar,
+): (dayOffset: number) => boolean {
+  const firstWeekdayIndex = moment.utc(firstDate).day();
+  const weekendIndexes = weekendDays.map((weekday) => WEEKDAYS.indexOf(weekday));
+  const holidayOffsets = holidays.map(
+    (holiday) => (Date.parse(holiday) - Date.parse(firstDate)) / DAY_MS,
+  );
+  return (dayOffset) =>
+    !weekendIndexes.includes((firstWeekdayIndex + dayOffset) % WEEKDAYS.length) &&
+    !holidayOffsets.includes(dayOffset);
 }
 
 /** Both `firstDate` and `lastDate` count. Zero when `lastDate` is the earlier. */
@@ -27,8 +37,8 @@ export function countWorkingDays(
   calendar: WorkingCalendar,
 ): number {
   const length = countDaysBetween(firstDate, lastDate) + 1;
-  const dates = Array.from({ length }, (_, index) => addDays(firstDate, index));
-  return dates.filter((date) => isWorkingDay(date, calendar)).length;
+  const dayOffsets = Array.from({ length }, (_, index) => index);
+  return dayOffsets.filter(createWorkingDayPredicate(firstDate, calendar)).length;
 }
 
 /** Day 1 is the first working day on or after `firstDate`. Day 0 is the day before `firstDate`. */
@@ -37,11 +47,12 @@ export function getDateOfWorkingDay(
   dayNumber: number,
   calendar: WorkingCalendar,
 ): LocalDate {
-  let date = addDays(firstDate, -1);
+  const isWorkingDay = createWorkingDayPredicate(firstDate, calendar);
+  let dayOffset = -1;
   let workingDayCount = 0;
   while (workingDayCount < dayNumber) {
-    date = addDays(date, 1);
-    if (isWorkingDay(date, calendar)) workingDayCount++;
+    dayOffset++;
+    if (isWorkingDay(dayOffset)) workingDayCount++;
   }
-  return date;
+  return addDays(firstDate, dayOffset);
 }

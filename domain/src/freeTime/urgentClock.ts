@@ -6,7 +6,7 @@ type ClockDeadline = Pick<Clock, 'kind' | 'containerNumber' | 'lastFreeDay'>;
 export interface UrgentClock extends ClockDeadline {
   /** Zero on the last free day, negative after it. */
   daysLeft: number;
-  /** Charged so far on all running clocks of the shipment. */
+  /** Charged so far on all clocks of the shipment, stopped ones included. */
   amount: number;
   currency: string;
 }
@@ -24,6 +24,6 @@ export function findUrgentClock(clocks: Clock[]): UrgentClock | undefined {
     .sort((first, second) => first.daysLeft - second.daysLeft);
   if (!runningClocks[0]) return undefined;
   const { kind, containerNumber, lastFreeDay, daysLeft, currency } = runningClocks[0];
-  const amount = sumAmounts(runningClocks.filter((clock) => clock.currency === currency));
+  const amount = sumAmounts(clocks.filter((clock) => clock.currency === currency));
   return { kind, containerNumber, lastFreeDay, daysLeft, amount, currency };
 }

@@ -33,6 +33,11 @@ const clockRulesSchema = z.object({
 });
 export type ClockRules = z.infer<typeof clockRulesSchema>;
 
+export const DAY_UNIT_LABELS: Record<ClockRules['dayCounting'], string> = {
+  CALENDAR: 'calendar day',
+  WORKING: 'working day',
+};
+
 /** A charge applies to every trade, direction, port or container type that it does not name. */
 export const tariffSchema = z.object({
   id: z.string(),

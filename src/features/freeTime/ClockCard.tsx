@@ -1,5 +1,5 @@
 import type { Clock } from '@fairlead/domain/freeTime/clocks';
-import { CLOCK_LABELS, formatDayRange } from '@fairlead/domain/tariffs/tariff';
+import { CLOCK_LABELS, DAY_UNIT_LABELS, formatDayRange } from '@fairlead/domain/tariffs/tariff';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Card, Divider } from '../../components/Card';
@@ -28,7 +28,7 @@ interface ClockCardProps {
 }
 
 function describeFreeDays({ freeDays, tariff: { clock: rules } }: Clock): string {
-  const unit = rules.dayCounting === 'WORKING' ? 'working day' : 'calendar day';
+  const unit = DAY_UNIT_LABELS[rules.dayCounting];
   return `${formatCount(freeDays, unit)}${freeDays === rules.freeDays ? '' : ' by contract'}`;
 }
 
@@ -93,13 +93,13 @@ export function ClockCard({ clock, onAddToCalendar }: ClockCardProps): ReactElem
         <>
           {status === 'FORECAST' && <Divider />}
           <Text variant="detail" weight="semibold">
-            Tariff rates
+            Tariff per {DAY_UNIT_LABELS[tariff.clock.dayCounting]}
           </Text>
           {tariff.clock.tiers.map((tier) => (
             <ValueRow
               key={tier.fromDay}
               label={formatDayRange(tier)}
-              value={`${formatMoney(tier.amount, tariff.currency)} a day`}
+              value={formatMoney(tier.amount, tariff.currency)}
             />
           ))}
         </>

@@ -16,6 +16,7 @@ import { formatContainerNumber, joinDetails } from '../shipments/shipmentText';
 import { ClockCard } from './ClockCard';
 import { ContractCard } from './ContractCard';
 import { getTerminalCode } from './freeTimeApi';
+import { MissingClockNote } from './MissingClockNote';
 import { useFreeTime } from './useFreeTime';
 import { WhatIfCard } from './WhatIfCard';
 
@@ -78,11 +79,13 @@ export function FreeTimePage({
               onAddToCalendar={() => addToCalendar(clock)}
             />
           ))}
-          {clocks.some(({ status }) => status !== 'STOPPED') && (
+          {clocks.some(({ status }) => status !== 'STOPPED') ? (
             <>
               <SectionTitle title="What if" />
               <WhatIfCard container={container} dates={dates} context={context} />
             </>
+          ) : (
+            <MissingClockNote clocks={clocks} />
           )}
           <SectionTitle title="Free days in your contract" />
           <ContractCard shipmentId={shipmentId} isCombined={clocks[0].kind === 'COMBINED'} />

@@ -33,7 +33,8 @@ function summarizeClocks(
   const isCharged = clocks.some(({ amount }) => amount > 0);
   if (daysLeft === undefined) {
     const title = isCharged ? `Estimated ${formatTotal(clocks)}` : 'Within free time';
-    return { title, detail: CLOCK_LABELS[clocks.length > 1 ? 'COMBINED' : kind] };
+    const isComplete = kind === 'COMBINED' || clocks.length > 1;
+    return { title, detail: isComplete ? CLOCK_LABELS.COMBINED : `${CLOCK_LABELS[kind]} only` };
   }
   return {
     title: describeCountdown(daysLeft),
@@ -43,7 +44,7 @@ function summarizeClocks(
   };
 }
 
-/** One container's free time in brief. Draws nothing where there is no figure. */
+/** One container's free time in brief. Renders nothing where there is no figure. */
 export function FreeTimeRow({
   shipmentId,
   container,

@@ -14,6 +14,7 @@ import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { ChargeBreakdown } from './ChargeBreakdown';
 import { formatTotal } from './clockText';
+import { MissingClockNote } from './MissingClockNote';
 
 const MAX_DAYS_AHEAD = 180;
 
@@ -37,7 +38,6 @@ export function WhatIfCard({ container, dates, context }: WhatIfCardProps): Reac
   const minReturnDate = getLaterDate(context.today, gateOutOn);
   const emptyReturnOn = getLaterDate(minReturnDate, chosenReturnDate);
   const clocks = computeClocks(container, context, { gateOutOn, emptyReturnOn });
-  const isOneClockMissing = clocks.length === 1 && clocks[0]?.kind !== 'COMBINED';
 
   return (
     <Card>
@@ -64,12 +64,7 @@ export function WhatIfCard({ container, dates, context }: WhatIfCardProps): Reac
         <Text variant="heading">You would pay</Text>
         <Text variant="heading">{formatTotal(clocks)}</Text>
       </Row>
-      {isOneClockMissing && (
-        <Text variant="detail" color="muted">
-          {clocks[0]?.kind === 'DEMURRAGE' ? 'Detention' : 'Demurrage'} is not included, because no
-          published tariff fits.
-        </Text>
-      )}
+      <MissingClockNote clocks={clocks} />
     </Card>
   );
 }

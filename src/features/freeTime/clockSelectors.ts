@@ -11,7 +11,7 @@ import { selectContractFreeDays } from './freeTimeSlice';
 
 const NO_CLOCKS: Clock[] = [];
 
-// Results keep their identity while their inputs do, so one changed shipment redraws one card.
+// Results keep their identity while their inputs do, so one changed shipment re-renders one card.
 const computeClocksMemoized = weakMapMemoize(
   (container: Container, terms: FreeTimeTerms, contract: ContractFreeDays, today: LocalDate) =>
     computeClocks(container, { terms, contractFreeDays: contract, today }),
