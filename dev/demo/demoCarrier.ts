@@ -9,11 +9,9 @@ import { seedTariffs } from './prices/tariffs';
 /** Dates the demo carrier from `now`. It can run again later, and keeps the rows of others. */
 export async function seedDemoCarrier(db: Database, now: Date): Promise<void> {
   await seedNetwork(db);
-  await Promise.all([
-    seedFeeds(db, now),
-    seedTariffs(db, now),
-    seedRates(db, now),
-    seedNews(db, now),
-    seedOffices(db),
-  ]);
+  await seedFeeds(db, now);
+  await seedTariffs(db, now);
+  await seedRates(db, now);
+  await seedNews(db, now);
+  await seedOffices(db);
 }
