@@ -23,4 +23,8 @@ Object.defineProperty(require('react-native'), 'InteractionManager', {
 });
 
 require('react-native-reanimated').setUpTests();
-require('@testing-library/react-native').configure({ asyncUtilTimeout: 15_000 });
+
+// Testing Library's own cleanup first yields to the event loop, where the timers of lists, tabs and
+// animations would update state outside act(). This hook is registered first, so it runs before it.
+afterEach(() => require('@testing-library/react-native').cleanupAsync());
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 5_000 });

@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createDrawerNavigator } from '@react-navigation/drawer';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { AREAS, listScreenNames, type Area } from './areas';
+import { AREAS, DETAIL_SCREEN_NAMES, type Area } from './areas';
 import { DrawerMenu } from './DrawerMenu';
 import { TABS_ROUTE } from './linking';
 import { RoutedScreen, usePreloadedScreens } from './RoutedScreen';
@@ -17,7 +17,7 @@ const Stack = createNativeStackNavigator();
 function AreaStack({ area }: { area: Area }): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false, title: area.title }}>
-      {listScreenNames(area).map((name) => (
+      {[area.title, ...DETAIL_SCREEN_NAMES].map((name) => (
         <Stack.Screen key={name} name={name} component={RoutedScreen} />
       ))}
     </Stack.Navigator>

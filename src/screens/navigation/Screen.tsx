@@ -1,5 +1,7 @@
+import { useDrawerStatus } from '@react-navigation/drawer';
 import {
   DrawerActions,
+  useIsFocused,
   useNavigation,
   useNavigationState,
   useRoute,
@@ -10,8 +12,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../components/IconButton';
 import { Mark } from '../../components/Mark';
 import { Text } from '../../components/Text';
+import { useFocusScope } from '../../components/useFocus';
 import { ThemeSwitch } from '../../features/preferences/ThemeSwitch';
-import { MAX_CONTENT_WIDTH, SPACING } from '../../theme/tokens';
+import { MAX_CONTENT_WIDTH, NO_FOCUS_RING, SPACING } from '../../theme/tokens';
 import { createStylesHook } from '../../theme/useTheme';
 
 interface ScreenProps {
@@ -28,42 +31,46 @@ export function Screen({ title, actions, children }: ScreenProps): ReactElement 
   const navigation = useNavigation();
   const { key: routeKey } = useRoute();
   const isAreaRoot = useNavigationState(({ routes }) => routes[0]?.key === routeKey);
+  const isDrawerClosed = useDrawerStatus() === 'closed';
+  const focusScopeProps = useFocusScope(useIsFocused() && isDrawerClosed);
 
   return (
-    // Edge-to-edge Android does not resize the window for the keyboard, and iOS never has.
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
-    >
-      <View role="banner" style={styles.header}>
-        {isAreaRoot ? (
-          <View style={styles.brand}>
-            <IconButton
-              icon="menu"
-              label="Open menu"
-              onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
-            />
-            <Mark size={28} />
-          </View>
-        ) : (
-          <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />
-        )}
-        <Text
-          role="heading"
-          variant="title"
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.4}
-          style={styles.title}
-        >
-          {title}
-        </Text>
-        {actions}
-        {isAreaRoot && <ThemeSwitch />}
-      </View>
-      <View role="main" style={styles.body}>
-        {children}
-      </View>
-    </KeyboardAvoidingView>
+    <View {...focusScopeProps} style={styles.body}>
+      {/* Edge-to-edge Android does not resize the window for the keyboard, and iOS never has. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+      >
+        <View role="banner" style={styles.header}>
+          {isAreaRoot ? (
+            <View style={styles.brand}>
+              <IconButton
+                icon="menu"
+                label="Open menu"
+                onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
+              />
+              <Mark size={28} />
+            </View>
+          ) : (
+            <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />
+          )}
+          <Text
+            role="heading"
+            variant="title"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+          {actions}
+          {isAreaRoot && <ThemeSwitch />}
+        </View>
+        <View role="main" style={styles.body}>
+          {children}
+        </View>
+      </KeyboardAvoidingView>
+    </View>
   );
 }
 
@@ -79,6 +86,6 @@ const useStyles = createStylesHook((theme) => ({
     paddingHorizontal: SPACING.xs,
   },
   brand: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, marginRight: SPACING.xs },
-  title: { flex: 1, marginLeft: SPACING.xs },
+  title: { flex: 1, marginLeft: SPACING.xs, ...NO_FOCUS_RING },
   body: { flex: 1 },
 }));

@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useDrawerStatus } from '@react-navigation/drawer';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -9,10 +10,16 @@ import { createStylesHook } from '../../theme/useTheme';
 import { AREAS } from './areas';
 
 const TAB_AREAS = AREAS.filter(({ isInTabBar }) => isInTabBar);
+/** React Native maps no iOS trait to "tablist". VoiceOver needs "tabbar" to announce tabs. */
+const TAB_LIST_PROPS = Platform.select<ViewProps>({
+  ios: { accessibilityRole: 'tabbar' },
+  default: { role: 'tablist' },
+});
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const activeAreaId = state.routes[state.index]?.name;
+  const isDrawerOpen = useDrawerStatus() === 'open';
 
   function handleTabPress(areaId: string): void {
     // The active area's stack listens to this event and returns to its first screen.
@@ -27,7 +34,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       aria-label="Main"
       style={[styles.bar, { paddingBottom: insets.bottom }]}
     >
-      <View role="tablist" style={styles.tabs}>
+      <View {...TAB_LIST_PROPS} style={styles.tabs}>
         {TAB_AREAS.map(({ id, title, icon }) => {
           const isActive = id === activeAreaId;
           return (
@@ -35,6 +42,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               key={id}
               role="tab"
               aria-selected={isActive}
+              tabIndex={isDrawerOpen ? -1 : 0}
               onPress={() => handleTabPress(id)}
               style={styles.tab}
             >
@@ -46,7 +54,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                 weight={isActive ? 'semibold' : 'medium'}
                 color={isActive ? 'text' : 'muted'}
                 numberOfLines={1}
-                allowFontScaling={false}
+                maxFontSizeMultiplier={1}
               >
                 {title}
               </Text>

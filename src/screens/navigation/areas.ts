@@ -12,27 +12,17 @@ export interface Area {
   detailPaths?: Partial<Record<ScreenName, string>>;
 }
 
-/** Both areas that open a shipment have these, so that Back returns to where the user was. */
-const SHIPMENT_PATHS = {
-  TraceDetail: ':refType/:reference',
-  FreeTime: 'free-time/:shipmentId/:containerNumber',
-  OfficeDetail: 'office/:officeId',
-};
-
 export const AREAS: Area[] = [
-  {
-    id: 'dashboard',
-    title: 'Dashboard',
-    icon: 'grid-outline',
-    isInTabBar: true,
-    detailPaths: SHIPMENT_PATHS,
-  },
+  { id: 'dashboard', title: 'Dashboard', icon: 'grid-outline', isInTabBar: true },
   {
     id: 'trace',
     title: 'Trace',
     icon: 'search-outline',
     isInTabBar: true,
-    detailPaths: SHIPMENT_PATHS,
+    detailPaths: {
+      TraceDetail: ':refType/:reference',
+      FreeTime: 'free-time/:shipmentId/:containerNumber',
+    },
   },
   {
     id: 'schedule',
@@ -53,7 +43,7 @@ export const AREAS: Area[] = [
     id: 'services',
     title: 'Services',
     icon: 'boat-outline',
-    detailPaths: { RouteDetail: ':routeId', ScheduleResults: 'results' },
+    detailPaths: { RouteDetail: ':routeId' },
   },
   {
     id: 'tariffs',
@@ -70,6 +60,7 @@ export const AREAS: Area[] = [
   { id: 'settings', title: 'Settings', icon: 'settings-outline' },
 ];
 
-export function listScreenNames({ title, detailPaths = {} }: Area): ScreenName[] {
-  return [title, ...(Object.keys(detailPaths) as ScreenName[])];
-}
+/** Every area's stack registers all of these, so that Back returns to the screen that opened one. */
+export const DETAIL_SCREEN_NAMES = AREAS.flatMap(({ detailPaths = {} }) =>
+  Object.keys(detailPaths),
+);

@@ -1,24 +1,23 @@
 import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { AREAS, listScreenNames } from './areas';
-import { TABS_ROUTE } from './linking';
+import { AREAS } from './areas';
 import type { ScreenName, ScreenParams } from './screenParams';
 
 type OpenScreen = <Name extends ScreenName>(name: Name, params?: ScreenParams[Name]) => void;
 
-/** Opens a screen in the current area if that has it, so that Back returns here; else in its own. */
+/** An area's first screen opens in that area. A detail screen opens on top of the current one. */
 export function useOpenScreen(): OpenScreen {
   const navigation = useNavigation();
   return useCallback(
     (name, params) => {
-      const screenIndex = navigation.getState()?.routeNames.indexOf(name) ?? -1;
-      if (screenIndex === 0) return navigation.dispatch(StackActions.popTo(name, params));
-      if (screenIndex > 0) return navigation.dispatch(CommonActions.navigate(name, params));
+      const isCurrentAreaRoot = navigation.getState()?.routeNames[0] === name;
+      if (isCurrentAreaRoot) return navigation.dispatch(StackActions.popTo(name, params));
 
-      const area = AREAS.find((candidate) => listScreenNames(candidate).includes(name));
-      const screenParams = { screen: name, params, initial: false, pop: true };
+      const area = AREAS.find(({ title }) => title === name);
       navigation.dispatch(
-        CommonActions.navigate(TABS_ROUTE, { screen: area?.id, params: screenParams }),
+        area
+          ? CommonActions.navigate(area.id, { screen: name, params, pop: true })
+          : CommonActions.navigate(name, params),
       );
     },
     [navigation],

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import moment from 'moment';
 
 /** The screen in front. Others stay mounted behind it, so text queries must be scoped to this. */
@@ -16,6 +16,7 @@ export async function openArea(page: Page, title: string) {
     .getByRole('navigation', { name: 'All areas' })
     .getByRole('button', { name: title })
     .click();
+  await expect(page).toHaveTitle(`${title} · Fairlead`);
 }
 
 export async function selectOption(page: Page, fieldLabel: string, optionName: string | RegExp) {
