@@ -53,6 +53,14 @@ export const createActual = defineEventFactory('ACT');
 export const createEstimate = defineEventFactory('EST');
 export const createPlan = defineEventFactory('PLN');
 
+/** A booking's estimates from Shanghai via Singapore to Hamburg. */
+export const BOOKING_PLAN = [
+  createEstimate('DEPA', 'CNSHA', 2, BY_DOCUMENT),
+  createEstimate('ARRI', 'SGSIN', 8, BY_DOCUMENT),
+  createEstimate('DEPA', 'SGSIN', 12, BY_DOCUMENT, SECOND_VESSEL),
+  createEstimate('ARRI', 'DEHAM', 35, BY_DOCUMENT, SECOND_VESSEL),
+];
+
 /** The answer to a lookup of `key`, derived without a database. */
 export function deriveShipment(events: TrackingEvent[], key: ReferenceKey = BOOKING_KEY) {
   const containerNumbers = new Set(events.flatMap((event) => event.containerNumber ?? []));

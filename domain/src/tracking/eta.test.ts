@@ -1,5 +1,5 @@
 import {
-  BY_DOCUMENT,
+  BOOKING_PLAN,
   createActual,
   createEstimate,
   deriveContainer,
@@ -8,16 +8,9 @@ import {
   SECOND_VESSEL,
 } from '../../../test/support/trackingEvents';
 
-const HUB_PLAN = [
-  createEstimate('DEPA', 'CNSHA', 2, BY_DOCUMENT),
-  createEstimate('ARRI', 'SGSIN', 8, BY_DOCUMENT),
-  createEstimate('DEPA', 'SGSIN', 12, BY_DOCUMENT, SECOND_VESSEL),
-  createEstimate('ARRI', 'DEHAM', 35, BY_DOCUMENT, SECOND_VESSEL),
-];
-
 function createDelayedJourney(hubArrivalDay: number) {
   return [
-    ...HUB_PLAN,
+    ...BOOKING_PLAN,
     createActual('LOAD', 'CNSHA', 1),
     createEstimate('ARRI', 'SGSIN', hubArrivalDay, NEWER),
   ];

@@ -10,7 +10,6 @@ import {
   isByRailOrBarge,
   isCargoMovement,
   isSameLocation,
-  isSameVessel,
   type TrackingEvent,
 } from './trackingEvent';
 

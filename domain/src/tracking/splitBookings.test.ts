@@ -1,4 +1,5 @@
 import {
+  BOOKING_PLAN,
   BY_DOCUMENT,
   createActual,
   createEstimate,
@@ -13,14 +14,8 @@ import {
   THIRD_VESSEL,
 } from '../../../test/support/trackingEvents';
 
-const HUB_PLAN = [
-  createEstimate('DEPA', 'CNSHA', 2, BY_DOCUMENT),
-  createEstimate('ARRI', 'SGSIN', 8, BY_DOCUMENT),
-  createEstimate('DEPA', 'SGSIN', 12, BY_DOCUMENT, SECOND_VESSEL),
-  createEstimate('ARRI', 'DEHAM', 35, BY_DOCUMENT, SECOND_VESSEL),
-];
 const SIBLING_ROLLED = [
-  ...HUB_PLAN,
+  ...BOOKING_PLAN,
   createActual('GTIN', 'CNSHA', 0, OF_SIBLING),
   createActual('LOAD', 'CNSHA', 1),
 ];
@@ -59,7 +54,7 @@ test('a newer connection applies to both parts when both were in time for the ol
 
 test('a replaced plan does not return while the new vessel has loaded only one container', () => {
   const events = [
-    ...HUB_PLAN,
+    ...BOOKING_PLAN,
     ...createSiblingPlan(15),
     createActual('GTIN', 'CNSHA', 0),
     createActual('LOAD', 'CNSHA', 4, OF_SIBLING, THIRD_VESSEL),
