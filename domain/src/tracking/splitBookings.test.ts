@@ -9,7 +9,6 @@ import {
   listPlans,
   NEWER,
   OF_SIBLING,
-  SECOND_VESSEL,
   SIBLING,
   THIRD_VESSEL,
 } from '../../../test/support/trackingEvents';
