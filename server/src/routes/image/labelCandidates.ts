@@ -15,8 +15,6 @@ export interface Label {
 export interface PlacedLabel extends Label {
   center: Point;
   offset: number;
-  /** Where the box faces the port, `offset` away from it. */
-  anchor: Point;
   /** Points along the line from the port to the label. Empty for a label beside its port. */
   leader: Point[];
 }
@@ -35,7 +33,7 @@ function createCandidate(label: Label, offset: number, angle: number): PlacedLab
   ];
   const length = offset === OFFSETS[0] ? 0 : Math.floor(offset / LEADER_SAMPLE_SPACING);
   const leader = Array.from({ length }, (_, index) => getPointAt(index * LEADER_SAMPLE_SPACING));
-  return { ...label, center, offset, anchor: [x, y], leader };
+  return { ...label, center, offset, leader };
 }
 
 /** The positions around a label's port, nearest first. */

@@ -22,47 +22,62 @@ function areOverlapping(first, second) {
   );
 }
 
-function assertForAllLayouts(checkBoxes) {
+function assertForAllLayouts(checkLayout) {
   const port = fc.tuple(fc.integer({ min: 280, max: 350 }), fc.integer({ min: 200, max: 260 }));
   const labels = fc.array(
     fc.record({ text: fc.constant('Port'), width: fc.integer({ min: 20, max: 90 }), port }),
   );
-  fc.assert(
-    fc.property(labels, (input) => checkBoxes(placeLabels(input, []).map(getBox))),
+  return fc.assert(
+    fc.asyncProperty(labels, async (input) => checkLayout(await placeLabels(input, []))),
     { seed: 1 },
   );
 }
 
-test('labels never overlap', () => {
-  assertForAllLayouts((boxes) => {
+function getDistanceToBox([x, y], { left, right, top, bottom }) {
+  return Math.hypot(Math.max(left - x, 0, x - right), Math.max(top - y, 0, y - bottom));
+}
+
+test('labels never overlap', () =>
+  assertForAllLayouts((labels) => {
+    const boxes = labels.map(getBox);
     for (const box of boxes) {
       expect(boxes.filter((other) => areOverlapping(box, other))).toEqual([box]);
     }
-  });
-});
+  }));
 
-test('labels stay inside the map', () => {
-  assertForAllLayouts((boxes) => {
-    expect(boxes.filter(({ right, bottom }) => right > MAP_WIDTH || bottom > MAP_HEIGHT)).toEqual(
-      [],
-    );
-  });
-});
+test('labels stay inside the map', () =>
+  assertForAllLayouts((labels) => {
+    for (const { right, bottom } of labels.map(getBox)) {
+      expect(right).toBeLessThanOrEqual(MAP_WIDTH);
+      expect(bottom).toBeLessThanOrEqual(MAP_HEIGHT);
+    }
+  }));
 
-test('six ports a few points apart all get a label', () => {
+test('a label without a leader line is nearest to its own port', () =>
+  assertForAllLayouts((labels) => {
+    for (const label of labels.filter(({ leader }) => leader.length === 0)) {
+      const distances = labels.map(({ port }) => getDistanceToBox(port, getBox(label)));
+      expect(getDistanceToBox(label.port, getBox(label))).toBe(Math.min(...distances));
+    }
+  }));
+
+test('six ports a few points apart all get a label', async () => {
   const labels = Array.from({ length: 6 }, (_, index) => ({
     text: 'Bremerhaven',
     width: 60,
     port: [60 + index * 3, 70 - index],
   }));
 
-  expect(placeLabels(labels, [])).toHaveLength(6);
+  expect(await placeLabels(labels, [])).toHaveLength(6);
 });
 
-test('a label avoids the side on which the path leaves its port', () => {
+test('a label avoids the side on which the path leaves its port', async () => {
   const eastboundPath = Array.from({ length: 40 }, (_, index) => [180 + index * 2, 100]);
 
-  const [label] = placeLabels([{ text: 'Busan', width: 30, port: [180, 100] }], eastboundPath);
+  const [label] = await placeLabels(
+    [{ text: 'Busan', width: 30, port: [180, 100] }],
+    eastboundPath,
+  );
 
   expect(getBox(label).right).toBeLessThan(180);
 });

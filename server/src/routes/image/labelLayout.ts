@@ -1,3 +1,4 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import {
   LABEL_HEIGHT,
   listCandidates,
@@ -10,12 +11,14 @@ import { MAP_HEIGHT, MAP_WIDTH } from './mapStyle';
 const LABEL_SPACING = 5;
 const EDGE_MARGIN = 6;
 const PORT_CLEARANCE = 3.5;
-const AMBIGUOUS_DISTANCE = 5.5;
+/** Any closer to another port, a label could be read as that port's name. */
+const OTHER_PORT_CLEARANCE = { withLeader: 8, withoutLeader: 12 };
 const LINE_CLEARANCE = 2;
 /** Costs are in points of offset. */
 const COVERED_PATH_COST = 30;
 const CROSSED_LEADER_COST = 30;
-const AMBIGUITY_COST = 14;
+const CROSSED_PATH_COST = 14;
+const CROSSED_PORT_COST = 60;
 const OMISSION_COST = 1000;
 const ATTEMPT_COUNT = 12;
 
@@ -36,8 +39,8 @@ function collidesWith(label: PlacedLabel, other: PlacedLabel): boolean {
     Math.abs(label.center[1] - other.center[1]) < LABEL_HEIGHT;
   return (
     overlapsBox ||
-    label.leader.some((point) => coversPoint(other, point, 1)) ||
-    other.leader.some((point) => coversPoint(label, point, 1))
+    label.leader.some((point) => coversPoint(other, point, LINE_CLEARANCE)) ||
+    other.leader.some((point) => coversPoint(label, point, LINE_CLEARANCE))
   );
 }
 
@@ -48,14 +51,19 @@ function isInsideMap({ center: [x, y], width }: PlacedLabel): boolean {
   );
 }
 
+function isClearOfPorts(label: PlacedLabel, ports: Point[]): boolean {
+  const { withLeader, withoutLeader } = OTHER_PORT_CLEARANCE;
+  const otherPortClearance = label.leader.length > 0 ? withLeader : withoutLeader;
+  return !ports.some((port) =>
+    coversPoint(label, port, port === label.port ? PORT_CLEARANCE : otherPortClearance),
+  );
+}
+
 function getCost(label: PlacedLabel, others: PlacedLabel[], ports: Point[], path: Point[]): number {
   const otherPorts = ports.filter((port) => port !== label.port);
   const outerLeader = label.leader.slice(3);
   const coversPath = path.some((point) => coversPoint(label, point, 1));
   const crossesPort = otherPorts.some((port) => isNear(outerLeader, port, PORT_CLEARANCE));
-  const adjoinsOtherPort = otherPorts.some((port) => coversPoint(label, port, AMBIGUOUS_DISTANCE));
-  const facesOtherPort =
-    label.leader.length === 0 && isNear(otherPorts, label.anchor, label.offset);
   const followsPath = outerLeader.some((point) => isNear(path, point, LINE_CLEARANCE));
   const crossesLeader = others.some(({ leader }) =>
     leader.some((point) => isNear(outerLeader, point, LINE_CLEARANCE)),
@@ -66,8 +74,8 @@ function getCost(label: PlacedLabel, others: PlacedLabel[], ports: Point[], path
     label.offset +
     slope +
     (coversPath ? COVERED_PATH_COST : 0) +
-    [crossesPort, adjoinsOtherPort, facesOtherPort, followsPath].filter(Boolean).length *
-      AMBIGUITY_COST +
+    (followsPath ? CROSSED_PATH_COST : 0) +
+    (crossesPort ? CROSSED_PORT_COST : 0) +
     (crossesLeader ? CROSSED_LEADER_COST : 0)
   );
 }
@@ -85,7 +93,7 @@ function findCheapestPlacement(
     if (candidate.offset >= lowestCost) break;
     const isFree =
       isInsideMap(candidate) &&
-      !ports.some((port) => coversPoint(candidate, port, PORT_CLEARANCE)) &&
+      isClearOfPorts(candidate, ports) &&
       !others.some((other) => collidesWith(candidate, other));
     const cost = isFree ? getCost(candidate, others, ports, path) : Infinity;
     if (cost < lowestCost) {
@@ -97,11 +105,13 @@ function findCheapestPlacement(
 }
 
 /**
- * Positions labels so that none overlaps another label, a port or the edge, and few cover `path`.
+ * Positions labels so that none overlaps another label or the edge, none adjoins a port other than
+ * its own, and few cover `path`.
+ *
  * Each label takes its cheapest free position in turn, and the costliest goes first in the next
  * attempt. A label that finds no free position in the best attempt is omitted.
  */
-export function placeLabels(labels: Label[], path: Point[]): PlacedLabel[] {
+export async function placeLabels(labels: Label[], path: Point[]): Promise<PlacedLabel[]> {
   const ports = labels.map(({ port }) => port);
   const orderedLabels = [...labels];
   let bestPlacements: PlacedLabel[] = [];
@@ -120,6 +130,7 @@ export function placeLabels(labels: Label[], path: Point[]): PlacedLabel[] {
       lowestTotalCost = totalCost;
     }
     orderedLabels.unshift(...orderedLabels.splice(costs.indexOf(Math.max(...costs)), 1));
+    await yieldToEventLoop();
   }
   return bestPlacements;
 }

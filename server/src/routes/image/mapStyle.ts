@@ -1,7 +1,7 @@
 import { ROUTE_IMAGE_ASPECT_RATIO } from '@fairlead/domain/routes/routeEndpoints';
 
 /** Part of every image URL. Increase it when the drawing changes, since clients cache for good. */
-export const MAP_STYLE_VERSION = 1;
+export const MAP_STYLE_VERSION = 2;
 
 /** In points on a phone. The PNG has `PIXEL_RATIO` pixels to a point. */
 export const MAP_WIDTH = 360;
@@ -10,10 +10,8 @@ export const PIXEL_RATIO = 3;
 
 export const PALETTES = {
   light: {
-    sea: '#D5EBF0',
-    graticule: '#C8E1E8',
+    sea: '#CDE6ED',
     land: '#FBFCFC',
-    coast: '#BFD8DE',
     path: '#0097A3',
     port: '#FFFFFF',
     portOutline: '#00707A',
@@ -23,9 +21,7 @@ export const PALETTES = {
   },
   dark: {
     sea: '#0E1A1F',
-    graticule: '#16252B',
-    land: '#2A2D33',
-    coast: '#3A3F47',
+    land: '#2E3239',
     path: '#05E6F2',
     port: '#04282B',
     portOutline: '#5EEAF4',

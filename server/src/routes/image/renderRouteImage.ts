@@ -1,7 +1,7 @@
 import type { Coordinates } from '@fairlead/domain/common/coordinates';
 import type { PortMarker } from '@fairlead/domain/routes/rotation';
-import { geoGraticule, geoPath, type GeoProjection } from 'd3-geo';
-import { getLand, toPosition } from '../geography';
+import { geoPath, type GeoProjection } from 'd3-geo';
+import { getLandPathData, toPosition, WORLD_UNITS_PER_DEGREE, worldProjection } from '../geography';
 import type { PlacedLabel, Point } from './labelCandidates';
 import {
   escapeXml,
@@ -32,15 +32,25 @@ export interface RouteImageSpec {
   scheme: ColorScheme;
 }
 
-function drawGeography(projection: GeoProjection, path: Coordinates[], palette: Palette): string {
-  const toPathData = geoPath(projection).digits(2);
-  const pathData = toPathData({ type: 'LineString', coordinates: path.map(toPosition) });
+/** `projection` differs from `worldProjection` in scale, translation and central longitude only. */
+function drawLand(projection: GeoProjection, palette: Palette): string {
+  const scale = projection.scale() / worldProjection.scale();
+  const [rotation] = projection.rotate();
+  // The outer copies continue the map across longitude 180.
+  const copies = [-360, 0, 360].map(
+    (offset) => `<use href="#land" x="${(rotation + offset) * WORLD_UNITS_PER_DEGREE}"/>`,
+  );
+  // Anti-aliased coastlines would make the PNG about twice as large.
   return `
-    <rect width="100%" height="100%" fill="${palette.sea}"/>
-    <path d="${toPathData(geoGraticule().step([15, 15])())}" stroke="${palette.graticule}" stroke-width="0.5"/>
-    <path d="${toPathData(getLand())}" fill="${palette.land}" stroke="${palette.coast}" stroke-width="0.4"/>
-    <path d="${pathData}" stroke="${palette.path}" stroke-width="5" opacity="0.15"/>
-    <path d="${pathData}" stroke="${palette.path}" stroke-width="1.5"/>`;
+    <defs><path id="land" d="${getLandPathData()}" shape-rendering="crispEdges"/></defs>
+    <g fill="${palette.land}" transform="translate(${projection.translate().join()}) scale(${scale})">
+      ${copies.join('')}
+    </g>`;
+}
+
+function drawPath(projection: GeoProjection, path: Coordinates[], palette: Palette): string {
+  const pathData = geoPath(projection)({ type: 'LineString', coordinates: path.map(toPosition) });
+  return `<path d="${pathData}" stroke="${palette.path}" stroke-width="1.5"/>`;
 }
 
 function drawPorts(ports: Point[], labels: PlacedLabel[], palette: Palette): string {
@@ -59,24 +69,27 @@ function drawPorts(ports: Point[], labels: PlacedLabel[], palette: Palette): str
     <g fill="${palette.port}" stroke="${palette.portOutline}" stroke-width="1.3">${circles.join('')}</g>`;
 }
 
-function drawMap({ path, markers, scheme }: RouteImageSpec): string {
+async function drawMap({ path, markers, scheme }: RouteImageSpec): Promise<string> {
+  const palette = PALETTES[scheme];
   const projection = createProjection([...path, ...markers]);
   const labels = markers.flatMap((marker) => {
     const port = projection(toPosition(marker));
     return port ? { port, text: marker.title, width: measureLabelWidth(marker.title) } : [];
   });
   const ports = labels.map(({ port }) => port);
-  const placedLabels = placeLabels(labels, samplePath(projection, path));
+  const placedLabels = await placeLabels(labels, samplePath(projection, path));
   return `
     <svg xmlns="http://www.w3.org/2000/svg" width="${MAP_WIDTH}" height="${MAP_HEIGHT}"
       fill="none" stroke-linecap="round" stroke-linejoin="round">
-      ${drawGeography(projection, path, PALETTES[scheme])}
-      ${drawPorts(ports, placedLabels, PALETTES[scheme])}
+      <rect width="100%" height="100%" fill="${palette.sea}"/>
+      ${drawLand(projection, palette)}
+      ${drawPath(projection, path, palette)}
+      ${drawPorts(ports, placedLabels, palette)}
     </svg>`;
 }
 
-export function renderRouteImage(spec: RouteImageSpec): Promise<Buffer> {
-  return rasterizeSvg(drawMap(spec), {
+export async function renderRouteImage(spec: RouteImageSpec): Promise<Buffer> {
+  return rasterizeSvg(await drawMap(spec), {
     font: FONT_OPTIONS,
     fitTo: { mode: 'zoom', value: PIXEL_RATIO },
   });

@@ -1,4 +1,5 @@
 import { getDistanceKm, type Coordinates } from '@fairlead/domain/common/coordinates';
+import { LRUCache } from 'lru-cache';
 import { isArcAtSea } from './landMask';
 import { loadLaneNetwork, type LaneNode } from './laneNetwork';
 
@@ -11,8 +12,14 @@ const RELAXED_LIMITS = [
 ];
 /** The nearest node is often in the port's own river or canal, which the land mask does not show. */
 const MAX_LAND_KM_TO_NEAREST_NODE = 60;
+const MAX_CACHED_PORTS = 2000;
 
 let laneNodes: LaneNode[] | undefined;
+
+const approachCache = new LRUCache<string, Set<LaneNode>, Coordinates>({
+  max: MAX_CACHED_PORTS,
+  memoMethod: (_key, _staleNodes, { context: port }) => findApproachNodes(port),
+});
 
 export function isOpenApproach(
   port: Coordinates,
@@ -22,8 +29,8 @@ export function isOpenApproach(
   return getDistanceKm(port, point) < limits.distanceKm && isArcAtSea(port, point, limits.landKm);
 }
 
-/** Where a vessel from `port` can join the lanes. The nearest node may lie across a peninsula. */
-export function findApproachNodes(port: Coordinates): Set<LaneNode> {
+/** The nearest node alone is not enough, since it may lie across a peninsula. */
+function findApproachNodes(port: Coordinates): Set<LaneNode> {
   laneNodes ??= loadLaneNetwork();
   const nearest = laneNodes
     .map((node) => ({ node, distanceKm: getDistanceKm(port, node) }))
@@ -34,4 +41,9 @@ export function findApproachNodes(port: Coordinates): Set<LaneNode> {
     if (nodes.size > 0) return nodes;
   }
   return new Set([nearest.node]);
+}
+
+/** Where a vessel from `port` can join the lanes. */
+export function getApproachNodes(port: Coordinates): Set<LaneNode> {
+  return approachCache.memo([port.lat, port.lng].join(), { context: port });
 }

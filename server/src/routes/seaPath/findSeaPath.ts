@@ -1,7 +1,8 @@
 import { getDistanceKm, type Coordinates } from '@fairlead/domain/common/coordinates';
 import { LRUCache } from 'lru-cache';
 import TinyQueue from 'tinyqueue';
-import { findApproachNodes, isOpenApproach } from './approaches';
+import { getApproachNodes, isOpenApproach } from './approaches';
+import { findBypass } from './findBypass';
 import { isArcAtSea } from './landMask';
 import type { LaneNode } from './laneNetwork';
 
@@ -26,7 +27,7 @@ function getWaypoints({ node: { lat, lng }, previous }: SearchState): Coordinate
 
 /** A* search from any approach node of `from` to any of `to`. */
 function findShortestLane(from: Coordinates, to: Coordinates): Coordinates[] {
-  const endNodes = findApproachNodes(to);
+  const endNodes = getApproachNodes(to);
   const settledNodes = new Set<LaneNode>();
   const queue = new TinyQueue<SearchState>(
     [],
@@ -35,7 +36,7 @@ function findShortestLane(from: Coordinates, to: Coordinates): Coordinates[] {
   const enqueueNode = (node: LaneNode, distanceKm: number, previous?: SearchState): void =>
     queue.push({ node, distanceKm, lowerBoundKm: distanceKm + getDistanceKm(node, to), previous });
 
-  for (const node of findApproachNodes(from)) enqueueNode(node, getDistanceKm(from, node));
+  for (const node of getApproachNodes(from)) enqueueNode(node, getDistanceKm(from, node));
   for (let state = queue.pop(); state; state = queue.pop()) {
     if (endNodes.has(state.node)) return getWaypoints(state);
     if (settledNodes.has(state.node)) continue;
@@ -61,18 +62,29 @@ function removeDetours([start, ...remainingPoints]: Coordinates[]): Coordinates[
   return [start, ...removeDetours(remainingPoints.slice(nextIndex))];
 }
 
-function findWaypoints(from: Coordinates, to: Coordinates): Coordinates[] {
-  if (isOpenApproach(from, to)) return [];
+/** `points`, with the result of `findWaypoints` between each one and the next. */
+function insertWaypoints(
+  points: Coordinates[],
+  findWaypoints: (from: Coordinates, to: Coordinates) => Coordinates[],
+): Coordinates[] {
+  return points.flatMap((point, index) => {
+    const nextPoint = points[index + 1];
+    return nextPoint ? [point, ...findWaypoints(point, nextPoint)] : point;
+  });
+}
+
+function findLegWaypoints(from: Coordinates, to: Coordinates): Coordinates[] {
   const key = [from.lat, from.lng, to.lat, to.lng].join();
-  const waypoints = legCache.get(key) ?? removeDetours(findShortestLane(from, to));
-  legCache.set(key, waypoints);
+  let waypoints = legCache.get(key);
+  if (!waypoints) {
+    const lane = isOpenApproach(from, to) ? [] : removeDetours(findShortestLane(from, to));
+    waypoints = insertWaypoints([from, ...lane, to], findBypass).slice(1, -1);
+    legCache.set(key, waypoints);
+  }
   return waypoints;
 }
 
 /** A line through `ports`, in order, that follows the sea lanes between them. */
 export function findSeaPath(ports: Coordinates[]): Coordinates[] {
-  return ports.flatMap((port, portIndex) => {
-    const nextPort = ports[portIndex + 1];
-    return nextPort ? [port, ...findWaypoints(port, nextPort)] : port;
-  });
+  return insertWaypoints(ports, findLegWaypoints);
 }
