@@ -130,6 +130,8 @@ test.each([
   [createOvsCall('2', 'USLAX'), 'it has no arrival or departure time'],
   [createOvsCall('2', 'USLAX', { ARRI_PLN: '2027-03-12T08:00:00' }), 'with a UTC offset'],
   [createOvsCall('2', 'USLAX', { ARRI_PLN: '2127-03-12T08:00:00Z' }), 'from 2000 to 2099'],
+  [createOvsCall('2', 'USLAX', { ARRI_PLN: PLANNED, ARRI_ETA: LATER }), 'eventClassifierCode'],
+  [createOvsCall('2', 'USLAX', { ARRI_PLN: PLANNED, SAIL_PLN: LATER }), 'eventTypeCode'],
   [createOvsCall(null, 'USLAX', { ARRI_PLN: LATER }), 'transportCallReference: Required'],
 ])('skips and reports unusable call %#', async (call, reason) => {
   const report = await importCalls([PLANNED_CALL, call]);

@@ -16,8 +16,9 @@ const voyageSchema = z
   .transform((voyage) => (voyage === UNKNOWN_VOYAGE ? undefined : voyage));
 
 const callTimeSchema = createTolerantObjectSchema({
-  eventTypeCode: upperCaseCodeSchema,
-  eventClassifierCode: upperCaseCodeSchema,
+  eventTypeCode: upperCaseCodeSchema.pipe(z.enum(['ARRI', 'DEPA'])),
+  // Other DCSA standards add REQ, a requested time, which is no part of a timetable.
+  eventClassifierCode: upperCaseCodeSchema.pipe(z.enum(['PLN', 'EST', 'ACT', 'REQ'])),
   eventDateTime: timestampSchema
     .pipe(
       z.coerce
