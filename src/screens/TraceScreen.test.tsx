@@ -113,6 +113,19 @@ describe('a pasted list', () => {
 
     expect(await screen.findByText('No shipment found for this number.')).toBeOnTheScreen();
     expect(screen.getByText('Booking · Watched')).toBeOnTheScreen();
+    expect(screen.getByText('Added 1 of 2 shipments. Check the rest.')).toBeOnTheScreen();
+  });
+
+  test('keeps a reference flagged as not found after a later attempt', async () => {
+    const { user } = await renderTrace();
+    await user.paste(getReferenceField(), '99999998, 99999999');
+    await user.press(screen.getByRole('checkbox', { name: '99999999' }));
+    await user.press(getButton('Watch 1 shipment'));
+
+    await user.press(screen.getByRole('checkbox', { name: '99999999' }));
+    await user.press(getButton('Watch 1 shipment'));
+
+    expect(screen.getAllByText('No shipment found for this number.')).toHaveLength(2);
   });
 
   test('is refused when it would exceed the watch limit', async () => {

@@ -13,6 +13,9 @@ test.each([
   'MSCU\u00a0100034\u00a01',
   'MSCU 100 034 (1)',
   'MSCU100034–1\u200b',
+  'MSCU\t100034\t1',
+  'MSCU100034140HC',
+  'https://example.com/trace/CONTAINER/MSCU1000341?shipmentId=3f2a1b4c-1234-4abc-8def-123456789012',
   'CNTR-MSCU1000341',
   'arrival_notice_MSCU1000341.pdf',
   'Please collect (MSCU1000341) today.',
@@ -32,9 +35,34 @@ test.each([
   ['B/L no.: 900000001', '900000001', 'BL'],
   ['MBL DEMO-SHA-2611480', 'DEMOSHA2611480', 'BL'],
   ['Booking ref AB1234', 'AB1234', 'BOOKING'],
+  ['B/L: MAEU 123456789', 'MAEU123456789', 'BL'],
+  ['OBL# 900000001', '900000001', 'BL'],
+  ['The booking number is EB1234', 'EB1234', 'BOOKING'],
+  ['https://example.com/trace/BL/900000001', '900000001', 'BL'],
   ['BKG-48120937', '48120937', 'BOOKING'],
 ])('takes the type from the label in %j', (text, reference, refType) => {
   expect(extractReferences(text)).toEqual([{ reference, refType }]);
+});
+
+test('applies a label to each number of its list', () => {
+  expect(extractNumbers('Bookings: AB1234, AC1235 and AD1236')).toEqual([
+    'AB1234',
+    'AC1235',
+    'AD1236',
+  ]);
+});
+
+test('does not apply a label to a later word of another format', () => {
+  expect(extractNumbers('Booking 48120937, 2x40HC / 10MAR2027')).toEqual(['48120937']);
+});
+
+test('ends a labelled list at the next label', () => {
+  expect(extractNumbers('BKG-48120937 / BL-900000001')).toEqual(['48120937', '900000001']);
+});
+
+test('skips the seal and PO columns of a table', () => {
+  const table = 'Container\tSeal no.\tPO\tBooking\r\nMSCU1000341\tEU12345678\t4500123456\t48120937';
+  expect(extractNumbers(table)).toEqual(['MSCU1000341', '48120937']);
 });
 
 test('keeps a container number with a wrong check digit', () => {
@@ -60,6 +88,8 @@ test('lists a repeated reference once', () => {
 test.each([
   'Dear colleagues, transshipment documentation attached',
   'Tel. 040 36149900, mobile +49 171 23456789',
+  'T: 040 36149900, Mob: 07911123456, Tel no. (010) 45678901, WhatsApp 8613800138000',
+  'P.O. 4500123458, VAT ID: DE123456789, IMO9811000, HTS 8471300100',
   'PO 4500123456, invoice no. 20270042, seal ML12345678, VAT DE123456789',
   'imports12345678@example.com https://example.com/ticket/12345678',
   'ETA 2027-03-10 or 10MAR2027, 2x40HC, 125000KGS',

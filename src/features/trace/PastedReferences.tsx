@@ -42,6 +42,7 @@ export function PastedReferences({
   });
   const selectedItems = items.filter(({ isSelected }) => isSelected);
   const hasSelection = selectedItems.length > 0;
+  const hasSelectableItem = items.some(({ error, isWatched }) => !error && !isWatched);
   const selectionText = formatCount(selectedItems.length, 'shipment');
 
   function toggleAll(): void {
@@ -52,10 +53,18 @@ export function PastedReferences({
     setIsSubmitting(true);
     const watchResult = await dispatch(watchReferences(selectedItems));
     setIsSubmitting(false);
-    setResult(watchResult);
-    if (watchResult.errorMessage || watchResult.notFoundReferences.length > 0) return;
-    showToast(`Added ${selectionText} to the Dashboard.`);
-    onWatched();
+    // Earlier misses stay flagged, or the next attempt would send them again.
+    const notFoundReferences = [...result.notFoundReferences, ...watchResult.notFoundReferences];
+    setResult({ ...watchResult, notFoundReferences });
+    if (watchResult.errorMessage) return;
+
+    const addedCount = selectedItems.length - watchResult.notFoundReferences.length;
+    if (addedCount === selectedItems.length) {
+      showToast(`Added ${selectionText} to the Dashboard.`);
+      onWatched();
+    } else if (addedCount > 0) {
+      showToast(`Added ${addedCount} of ${selectionText}. Check the rest.`);
+    }
   }
 
   return (
@@ -64,11 +73,13 @@ export function PastedReferences({
         <SectionTitle
           title={`${formatCount(references.length, 'reference')} found`}
           action={
-            <Button
-              variant="link"
-              label={hasSelection ? 'Select none' : 'Select all'}
-              onPress={toggleAll}
-            />
+            hasSelectableItem && (
+              <Button
+                variant="link"
+                label={hasSelection ? 'Select none' : 'Select all'}
+                onPress={toggleAll}
+              />
+            )
           }
         />
         {items.map((item) => (

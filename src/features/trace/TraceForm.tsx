@@ -62,7 +62,7 @@ export function TraceForm({ onTrace, onWatched }: TraceFormProps): ReactElement 
     <Card style={styles.form}>
       <ReferenceField
         value={text}
-        error={input.kind === 'overLimit' ? input.message : error}
+        error={input.kind === 'refused' ? input.message : error}
         isExpanded={input.kind !== 'single'}
         onChange={changeText}
         onSubmit={() => lookup && submitLookup(lookup)}

@@ -11,6 +11,8 @@ test.each([
   ['DEMOSHA 26114800', 'DEMOSHA26114800', 'BL'],
   ['48120937-01', '4812093701', 'BOOKING'],
   ['demo sha 2611480', 'DEMOSHA2611480', 'BL'],
+  ['1. 48120937', '48120937', 'BOOKING'],
+  ['ref 48120937', '48120937', 'BOOKING'],
   ['ABC123', 'ABC123', 'BL'],
 ])('%j is the single reference %s', (text, reference, refType) => {
   expect(parseTraceInput(text)).toEqual({ kind: 'single', lookup: { reference, refType } });
@@ -21,6 +23,12 @@ test.each([
   ['Could you tell me where 48120937 is now?', 1],
 ])('%j is a list of %i', (text, expectedCount) => {
   expect(parseTraceInput(text).references).toHaveLength(expectedCount);
+});
+
+test('a paste without references is refused', () => {
+  expect(parseTraceInput('Good morning,\nplease find the arrival notice attached.').message).toBe(
+    'No B/L, booking or container number found in this text.',
+  );
 });
 
 test('text over the length limit is refused', () => {
