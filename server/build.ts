@@ -3,7 +3,9 @@ import { dependencies } from './package.json';
 
 buildSync({
   absWorkingDir: __dirname,
-  entryPoints: ['src/main.ts'],
+  // The benchmark passes its baseline server as a further entry point.
+  entryPoints: ['src/main.ts', ...process.argv.slice(2)],
+  entryNames: '[name]',
   outdir: 'dist',
   bundle: true,
   platform: 'node',
