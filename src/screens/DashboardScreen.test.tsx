@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
+import DraggableFlatList from 'react-native-draggable-flatlist';
 import { renderApp } from '../../test/support/renderApp';
 import {
   createContainer,
@@ -12,7 +13,7 @@ import * as shipmentHeadingModule from '../features/dashboard/ShipmentHeading';
 import { getShipmentQueryKey } from '../features/shipments/shipmentSelectors';
 
 const getButton = (name) => screen.getByRole('button', { name });
-const listReferences = () => screen.queryAllByText(/^\d{8}$/).map(({ props }) => props.children);
+const listReferences = () => screen.queryAllByText(/^\d{8}$/).map(({ children }) => children[0]);
 
 async function renderDashboard(shipments) {
   const { services } = await createStoreWithWatches(shipments);
@@ -83,6 +84,41 @@ test.each([
   fireEvent(screen.getByLabelText(switchName), 'valueChange', false);
 
   expect(screen.queryAllByText(fieldText)).toHaveLength(0);
+});
+
+test('the card of an arrived shipment has no ETA or vessel', async () => {
+  const shipment = createShipment({ status: 'DISCHARGED', legsDone: 1 });
+
+  await renderDashboard([shipment]);
+
+  expect(getButton(shipment.reference)).not.toHaveTextContent(/ETA|Arrived|Northern Petrel/);
+});
+
+test.each([
+  ['ARRI', 'Arrives by rail', /^Arrival in Toronto was due \d/],
+  ['DEPA', 'Vessel departs', /^Departure from Toronto was due \d/],
+  ['DISC', 'Discharge', /^Discharge at Toronto was due \d/],
+])('an overdue %s event is named on the card', async (code, description, expectedText) => {
+  const time = createEventTime(-2);
+  const events = [createEvent({ code, description, location: 'Toronto', isActual: false, time })];
+
+  await renderDashboard([createShipment({ containers: [createContainer({ events })] })]);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('a refresh does not reorder the cards until a drag has ended', async () => {
+  const shipments = [1, 2].map((day) => createShipment({ eta: createEventTime(day) }));
+  const [first, second] = shipments.map(({ reference }) => reference);
+  await renderDashboard(shipments);
+  fireEvent(screen.UNSAFE_getByType(DraggableFlatList), 'dragBegin', 0);
+  shipments[0] = { ...shipments[0], eta: createEventTime(3) };
+
+  await pullToRefresh();
+  expect(listReferences()).toEqual([first, second]);
+
+  fireEvent(screen.UNSAFE_getByType(DraggableFlatList), 'dragEnd', { from: 0, to: 0 });
+  expect(listReferences()).toEqual([second, first]);
 });
 
 test('the list view omits the card fields', async () => {

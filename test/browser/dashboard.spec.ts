@@ -75,6 +75,20 @@ test('consecutive drags work in a scrolled list', async ({ page, server }) => {
   await expectRowOrder(page, bookings);
 });
 
+test('a drag starts from the card after a tap on its handle and a scroll', async ({
+  page,
+  server,
+}) => {
+  const [first, second, third, ...others] = await watchNewShipments(page, server, 6);
+  await page.getByTestId('drag-surface').nth(1).tap();
+  await getButton(page, 'Close').click();
+  await getShipmentRow(page, first).evaluate((card) => card.scrollIntoView({ block: 'start' }));
+
+  await dragCard(page, second, 1);
+
+  await expectRowOrder(page, [first, third, second, ...others]);
+});
+
 test('a card can be moved by keyboard', async ({ page, server }) => {
   const [first, second, third] = await watchNewShipments(page, server, 3);
   await page.getByTestId('drag-surface').first().waitFor();
@@ -118,6 +132,21 @@ test('a press in progress is not lost when the draggable list loads', async ({ p
   await page.mouse.up();
 
   await expect(page.getByRole('heading', { name: booking })).toBeVisible();
+});
+
+test('typing is not interrupted when the draggable list loads', async ({ page, server }) => {
+  const resumeDownload = await delayDraggableList(page);
+  await Promise.all([
+    page.waitForRequest(/DraggableShipmentList/),
+    watchNewShipments(page, server, 2),
+  ]);
+  const searchField = page.getByRole('textbox', { name: 'Search shipments' });
+  await searchField.click();
+
+  await resumeDownload();
+  await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
+
+  await expect(searchField).toBeFocused();
 });
 
 test('acceptance check 5: turning off ETA removes it from the card', async ({ page, server }) => {

@@ -14,8 +14,12 @@ import type { ShipmentListProps } from './shipmentListProps';
 /** Above the platforms' scroll threshold, so scrolling wins unless a drag has disabled it. */
 const DRAG_ACTIVATION_DISTANCE = 16;
 
-/** Reanimated's default threshold blocks the list for half a second after the card has landed. */
-const DROP_ANIMATION_CONFIG = { energyThreshold: 0.001 };
+const WEB_LIST_PROPS = {
+  // The list's own gesture handler would cancel the drag.
+  enabled: false,
+  // Ends the drop sooner. On native, a cell would keep the offset of its last animation frame.
+  animationConfig: { energyThreshold: 0.001 },
+};
 
 /** On Android, only gesture-handler's own control cooperates with the list's pan gesture. */
 const ListRefreshControl = Platform.OS === 'android' ? GestureRefreshControl : RefreshControl;
@@ -32,33 +36,41 @@ function getItemKey({ watch }: DashboardItem, index: number): string {
 
 /** The only Dashboard module that imports gesture-handler and reanimated. */
 export function DraggableShipmentList({
+  data,
   onMove,
   refreshControl,
   ...listProps
 }: DraggableShipmentListProps): ReactElement {
-  const [isDragging, setIsDragging] = useState(false);
+  // The list cancels a drag when its order changes, so a refresh is held back until the drop.
+  const [dataAtDragStart, setDataAtDragStart] = useState<DashboardItem[]>();
+  const isDragging = dataAtDragStart !== undefined;
+  const renderedData = dataAtDragStart ?? data;
   const sideMargin = Math.max(0, useWindowDimensions().width - MAX_CONTENT_WIDTH) / 2;
   const handleColumn = { right: 0, width: sideMargin + SPACING.xxl + TOUCH_TARGET_SIZE };
+
+  function findCurrentIndex(renderedIndex: number): number {
+    const shipmentId = renderedData[renderedIndex]?.watch.shipmentId;
+    return data.findIndex(({ watch }) => watch.shipmentId === shipmentId);
+  }
 
   return (
     <GestureHandlerRootView style={styles.container}>
       <DraggableFlatList
         {...listProps}
-        // On web, the list's own gesture handler would cancel the drag.
-        {...(Platform.OS === 'web' && { enabled: false })}
+        {...Platform.select({ web: WEB_LIST_PROPS })}
+        data={renderedData}
         containerStyle={styles.container}
         keyExtractor={getItemKey}
-        animationConfig={DROP_ANIMATION_CONFIG}
         activationDistance={DRAG_ACTIVATION_DISTANCE}
         // A drag that the system interrupts stays active until the gesture receives another touch.
         dragHitSlop={isDragging ? undefined : handleColumn}
         refreshControl={
           refreshControl && <ListRefreshControl {...refreshControl.props} enabled={!isDragging} />
         }
-        onDragBegin={() => setIsDragging(true)}
+        onDragBegin={() => setDataAtDragStart(renderedData)}
         onDragEnd={({ from, to }) => {
-          setIsDragging(false);
-          if (from !== to) onMove(from, to);
+          setDataAtDragStart(undefined);
+          if (from !== to) onMove(findCurrentIndex(from), findCurrentIndex(to));
         }}
       />
     </GestureHandlerRootView>

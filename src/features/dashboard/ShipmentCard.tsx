@@ -15,8 +15,8 @@ import type { Watch } from '../shipments/shipmentsSlice';
 import {
   formatEquipment,
   formatEtaLabel,
+  formatPartialDelivery,
   joinDetails,
-  preventLineBreaks,
   REFERENCE_TYPE_LABELS,
 } from '../shipments/shipmentText';
 import type { DashboardItem } from './dashboardItems';
@@ -56,9 +56,12 @@ export const ShipmentCard = memo(function ShipmentCard({
   ...item
 }: ShipmentCardProps): ReactElement {
   const { watch, shipment, attentionKind, attentionMessage = '' } = item;
+  const containers = shipment?.containers ?? [];
+  const equipment = watch.label ? undefined : formatEquipment(containers);
   const subtitle = joinDetails(
     REFERENCE_TYPE_LABELS[watch.refType],
-    watch.label ?? formatEquipment(shipment?.containers ?? []),
+    watch.label,
+    formatPartialDelivery(containers) ?? equipment,
   );
   return (
     <Card onPress={() => onOpen(watch)}>
@@ -79,9 +82,7 @@ export const CompactShipmentCard = memo(function CompactShipmentCard({
   const { formatShortDate } = useDateFormatter();
   const { watch, shipment, attentionKind, attentionMessage } = item;
   const attentionStyle = attentionKind && ATTENTION_STYLES[attentionKind];
-  const etaText =
-    shipment?.eta &&
-    `${formatEtaLabel(shipment)} ${preventLineBreaks(formatShortDate(shipment.eta))}`;
+  const etaText = shipment?.eta && `${formatEtaLabel(shipment)} ${formatShortDate(shipment.eta)}`;
   const subtitle = joinDetails(
     watch.label ?? REFERENCE_TYPE_LABELS[watch.refType],
     fields.includes('ETA') ? etaText : undefined,

@@ -5,13 +5,7 @@ import { Text } from '../../components/Text';
 import { ValueRow } from '../../components/ValueRow';
 import { useDateFormatter } from '../../utils/dateFormat';
 import { LegProgress } from '../shipments/LegProgress';
-import {
-  formatEtaLabel,
-  formatEvent,
-  formatPartialDelivery,
-  formatRoute,
-  joinDetails,
-} from '../shipments/shipmentText';
+import { formatEtaLabel, formatEvent, formatRoute, joinDetails } from '../shipments/shipmentText';
 import type { CardField } from './dashboardSlice';
 
 interface ShipmentFieldsProps {
@@ -23,16 +17,15 @@ export function ShipmentFields({ shipment, fields }: ShipmentFieldsProps): React
   const { formatDate, formatShortDateTime } = useDateFormatter();
   const { eta, vessel, voyage, lastEvent } = shipment;
   const route = formatRoute(shipment);
-  const partialDelivery = formatPartialDelivery(shipment.containers);
+  const isEnRoute = !hasArrived(shipment);
   return (
     <>
       {route !== undefined && <Text weight="medium">{route}</Text>}
       {fields.includes('PROGRESS') && <LegProgress shipment={shipment} />}
-      {partialDelivery !== undefined && <ValueRow label="Containers" value={partialDelivery} />}
-      {fields.includes('ETA') && eta !== undefined && (
+      {fields.includes('ETA') && isEnRoute && eta !== undefined && (
         <ValueRow label={formatEtaLabel(shipment)} value={formatDate(eta)} />
       )}
-      {fields.includes('VESSEL') && vessel !== undefined && !hasArrived(shipment) && (
+      {fields.includes('VESSEL') && isEnRoute && vessel !== undefined && (
         <ValueRow label="Vessel" value={joinDetails(vessel, voyage)} />
       )}
       {fields.includes('LAST_EVENT') && lastEvent && (

@@ -9,15 +9,16 @@ const IDLE_DELAY_MS = 150;
 
 /**
  * Shows a plain list until the draggable one, which is not part of the first load, has downloaded.
- * The swap remounts every row, so it waits until the user is neither pressing nor scrolling.
+ * The swap remounts the content, so it waits until the user is not pressing, typing or scrolling.
  */
 export function ShipmentList({ onMove, ...listProps }: ShipmentListProps): ReactElement {
   const [LoadedList, setLoadedList] = useState<typeof DraggableShipmentList>();
   const [isPressed, setIsPressed] = useState(false);
+  const [isTyping, setIsTyping] = useState(false);
   const [scrollOffset, setScrollOffset] = useState(0);
 
   useEffect(() => {
-    if (isPressed) return undefined;
+    if (isPressed || isTyping) return undefined;
     let isIdle = true;
     const timer = setTimeout(() => {
       import('./DraggableShipmentList').then(
@@ -30,7 +31,7 @@ export function ShipmentList({ onMove, ...listProps }: ShipmentListProps): React
       isIdle = false;
       clearTimeout(timer);
     };
-  }, [isPressed, scrollOffset]);
+  }, [isPressed, isTyping, scrollOffset]);
 
   const restoreScrollOffset = useCallback(
     (list: FlatList<DashboardItem> | null) =>
@@ -51,6 +52,8 @@ export function ShipmentList({ onMove, ...listProps }: ShipmentListProps): React
   return (
     <Column
       fill
+      onFocus={() => setIsTyping(document.activeElement instanceof HTMLInputElement)}
+      onBlur={() => setIsTyping(false)}
       onPointerDown={() => setIsPressed(true)}
       onPointerUp={() => setIsPressed(false)}
       onPointerLeave={() => setIsPressed(false)}

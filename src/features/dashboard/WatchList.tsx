@@ -3,11 +3,12 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { FilterField } from '../../components/FilterField';
+import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
 import { usePageScrollProps } from '../../components/Page';
 import { LastUpdated, StaleDataNotice } from '../../components/QueryStates';
 import { useAppDispatch } from '../../store/hooks';
-import { MAX_CONTENT_WIDTH, SPACING } from '../../theme/tokens';
+import { SPACING } from '../../theme/tokens';
 import { setWatchOrder, type Watch } from '../shipments/shipmentsSlice';
 import {
   filterItems,
@@ -19,7 +20,7 @@ import {
 import { updateDashboardPrefs } from './dashboardSlice';
 import { DashboardSummary } from './DashboardSummary';
 import { MoveSheet } from './MoveSheet';
-import { ShareListButton } from './ShareListButton';
+import { ShareListSheet } from './ShareListSheet';
 import { ShipmentList } from './ShipmentList';
 import { ShipmentRow } from './ShipmentRow';
 import { useWatchedShipmentsQuery } from './useWatchedShipmentsQuery';
@@ -43,7 +44,9 @@ export function WatchList({ items, onOpen }: WatchListProps): ReactElement {
   const [filter, setFilter] = useState<DashboardFilter>();
   const [searchText, setSearchText] = useState('');
   const [movingId, setMovingId] = useState<string>();
+  const [isSharing, setIsSharing] = useState(false);
   const visibleItems = searchItems(filterItems(items, filter ?? 'all'), searchText);
+  const visibleShipments = visibleItems.flatMap(({ shipment }) => shipment ?? []);
   const movingItem = visibleItems.find(({ watch }) => watch.shipmentId === movingId);
 
   function moveVisibleItem(fromIndex: number, toIndex: number): void {
@@ -61,12 +64,6 @@ export function WatchList({ items, onOpen }: WatchListProps): ReactElement {
 
   return (
     <>
-      <Row gap="xs" style={styles.toolbar}>
-        <Column fill>
-          <FilterField label="Search shipments" value={searchText} onChange={setSearchText} />
-        </Column>
-        <ShareListButton shipments={visibleItems.flatMap(({ shipment }) => shipment ?? [])} />
-      </Row>
       <ShipmentList
         {...scrollProps}
         data={visibleItems}
@@ -82,6 +79,18 @@ export function WatchList({ items, onOpen }: WatchListProps): ReactElement {
         ListHeaderComponent={
           <Column gap="md" style={styles.listHeader}>
             <DashboardSummary items={items} filter={filter} onFilterChange={setFilter} />
+            <Row gap="xs">
+              <Column fill>
+                <FilterField label="Search shipments" value={searchText} onChange={setSearchText} />
+              </Column>
+              <IconButton
+                icon="share-outline"
+                color="accent"
+                label="Share this list"
+                disabled={visibleShipments.length === 0}
+                onPress={() => setIsSharing(true)}
+              />
+            </Row>
             <StaleDataNotice query={query} />
           </Column>
         }
@@ -94,6 +103,11 @@ export function WatchList({ items, onOpen }: WatchListProps): ReactElement {
             <Button variant="tinted" label="Show all" onPress={clearFilters} />
           </EmptyState>
         }
+      />
+      <ShareListSheet
+        shipments={visibleShipments}
+        isOpen={isSharing}
+        onClose={() => setIsSharing(false)}
       />
       {movingItem && (
         <MoveSheet
@@ -108,14 +122,4 @@ export function WatchList({ items, onOpen }: WatchListProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  toolbar: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    paddingLeft: SPACING.lg,
-    paddingRight: SPACING.xs,
-    paddingBottom: SPACING.sm,
-  },
-  listHeader: { paddingBottom: SPACING.md },
-});
+const styles = StyleSheet.create({ listHeader: { paddingBottom: SPACING.md } });

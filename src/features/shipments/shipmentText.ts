@@ -35,11 +35,6 @@ export function joinDetails(...parts: (string | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
 
-/** Replaces spaces with non-breaking ones, so that a date wraps as a whole. */
-export function preventLineBreaks(text: string): string {
-  return text.replaceAll(' ', '\u00a0');
-}
-
 /** "MSCU 100034 1", as painted on the container. */
 export function formatContainerNumber(containerNumber: string): string {
   return containerNumber.replace(/^([A-Z]{4})(\d{6})(\d)$/, '$1 $2 $3');
@@ -86,7 +81,7 @@ export function formatEtaLabel(shipment: Shipment): string {
 }
 
 export function formatEvent(event: ShipmentEvent, formatTime: (time: string) => string): string {
-  return joinDetails(event.description, event.location, preventLineBreaks(formatTime(event.time)));
+  return joinDetails(event.description, event.location, formatTime(event.time));
 }
 
 /** The plain text that is shared. It takes no watch, so it cannot include the private label. */

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { DeletableRow } from '../../components/DeletableRow';
 import { toDeviceDate, useDateFormatter } from '../../utils/dateFormat';
 import type { HistoryEntry } from '../shipments/shipmentsSlice';
-import { joinDetails, preventLineBreaks, REFERENCE_TYPE_LABELS } from '../shipments/shipmentText';
+import { joinDetails, REFERENCE_TYPE_LABELS } from '../shipments/shipmentText';
 import { SwipeToDelete } from './SwipeToDelete';
 
 interface HistoryRowProps {
@@ -14,7 +14,7 @@ interface HistoryRowProps {
 export function HistoryRow({ entry, onPress, onDelete }: HistoryRowProps): ReactElement {
   const { formatShortDate } = useDateFormatter();
   const { reference, refType, route, lookedUpAt } = entry;
-  const lookupDate = preventLineBreaks(formatShortDate(toDeviceDate(new Date(lookedUpAt))));
+  const lookupDate = formatShortDate(toDeviceDate(new Date(lookedUpAt)));
   return (
     <SwipeToDelete onDelete={onDelete}>
       <DeletableRow
