@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@fairlead/domain/common/calendar';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { createNotifier } from './notifier';
@@ -27,6 +28,10 @@ const NOTIFICATION = {
   linkPath: '/news/1',
 };
 const TAP_RESPONSE = { notification: { request: { content: { data: { linkPath: '/news/1' } } } } };
+
+function createScheduledRequest(identifier, date) {
+  return { identifier, content: { data: { dueAtMs: date.getTime() } } };
+}
 
 beforeEach(() => jest.clearAllMocks());
 
@@ -71,10 +76,10 @@ test('nothing is shown without permission', async () => {
 });
 
 test('replacing the schedule cancels obsolete notifications and schedules the rest', async () => {
-  const date = new Date('2030-01-01T09:00:00Z');
+  const date = new Date(Date.now() + HOUR_MS);
   Notifications.getAllScheduledNotificationsAsync.mockResolvedValueOnce([
-    { identifier: 'a' },
-    { identifier: 'obsolete' },
+    createScheduledRequest('a', date),
+    createScheduledRequest('obsolete', date),
   ]);
 
   await createNotifier().replaceScheduled([{ ...NOTIFICATION, date }]);
@@ -83,6 +88,17 @@ test('replacing the schedule cancels obsolete notifications and schedules the re
   expect(Notifications.scheduleNotificationAsync.mock.calls).toMatchObject([
     [{ identifier: 'a', trigger: { type: 'date', date, channelId: 'news' } }],
   ]);
+});
+
+test('replacing the schedule retains a due notification that Android has not shown yet', async () => {
+  const notifier = createNotifier();
+  await notifier.replaceScheduled([{ ...NOTIFICATION, date: new Date() }]);
+  const [request] = Notifications.scheduleNotificationAsync.mock.lastCall;
+  Notifications.getAllScheduledNotificationsAsync.mockResolvedValueOnce([request]);
+
+  await notifier.replaceScheduled([]);
+
+  expect(Notifications.cancelScheduledNotificationAsync).not.toHaveBeenCalled();
 });
 
 test('clearing removes scheduled and shown notifications', async () => {

@@ -26,7 +26,7 @@ export interface Notifier {
   getPermission(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
   show(notification: LocalNotification): Promise<void>;
-  /** Cancels every scheduled notification that is not in `notifications`. */
+  /** Cancels every future notification that is not in `notifications`. */
   replaceScheduled(notifications: ScheduledNotification[]): Promise<void>;
   /** Removes shown and scheduled notifications. */
   clear(): Promise<void>;
@@ -65,7 +65,12 @@ async function scheduleNotifications(
   for (const { id, channel: channelId, title, body, linkPath, date } of notifications) {
     await Notifications.scheduleNotificationAsync({
       identifier: id,
-      content: { title, body, data: { linkPath }, sound: true },
+      content: {
+        title,
+        body,
+        data: date ? { linkPath, dueAtMs: date.getTime() } : { linkPath },
+        sound: true,
+      },
       trigger: date
         ? { type: Notifications.SchedulableTriggerInputTypes.DATE, date, channelId }
         : { channelId },
@@ -73,11 +78,17 @@ async function scheduleNotifications(
   }
 }
 
+/** Android 12 and later use inexact alarms, so a notification stays scheduled past its time. */
+function isAwaitingDelivery({ content }: Notifications.NotificationRequest): boolean {
+  const dueAtMs = content.data?.dueAtMs;
+  return typeof dueAtMs === 'number' && dueAtMs <= Date.now();
+}
+
 async function replaceScheduled(notifications: ScheduledNotification[]): Promise<void> {
   const retainedIds = new Set(notifications.map(({ id }) => id));
-  for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
-    if (!retainedIds.has(identifier)) {
-      await Notifications.cancelScheduledNotificationAsync(identifier);
+  for (const request of await Notifications.getAllScheduledNotificationsAsync()) {
+    if (!retainedIds.has(request.identifier) && !isAwaitingDelivery(request)) {
+      await Notifications.cancelScheduledNotificationAsync(request.identifier);
     }
   }
   await scheduleNotifications(notifications);

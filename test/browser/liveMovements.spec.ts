@@ -7,6 +7,7 @@ import {
   getShipmentRow,
   traceReference,
   watchReference,
+  watchReferences,
 } from './actions/shipments';
 import { expect, test } from './fixtures';
 
@@ -54,6 +55,31 @@ test('two open tabs notify of a delay once', async ({ page, context, server }) =
   await expect
     .poll(() => notifications)
     .toEqual([expect.stringContaining(`ETA 4 days later: ${booking}`)]);
+});
+
+test('a backlog of changes is one notification when the app starts', async ({
+  page,
+  context,
+  server,
+}) => {
+  const notifications = await recordNotifications(context);
+  const shipments = await Promise.all(Array.from({ length: 12 }, () => feedShipment(server)));
+  await watchReferences(
+    page,
+    shipments.map(({ booking }) => booking),
+  );
+  await page.getByTestId('drag-surface').first().waitFor();
+  await page.goto('about:blank');
+  await feedEvents(
+    server,
+    shipments.map(({ events }) => events.discharge('NLRTM', getTimeFromToday(-1))),
+  );
+
+  await page.goto('/dashboard');
+
+  await expect
+    .poll(() => notifications)
+    .toEqual([expect.stringContaining('12 changes to your shipments')]);
 });
 
 test('a shipment notification opens the change log with the change marked new', async ({

@@ -1,25 +1,17 @@
-import type { LastFreeDay } from '@fairlead/domain/freeTime/urgentClock';
 import type { Shipment } from '@fairlead/domain/shipments/shipment';
-import moment from 'moment';
-import type { LocalNotification, ScheduledNotification } from '../../services/notifier';
-import type { RootState } from '../../store/types';
+import { collapseNotifications } from '../../services/collapseNotifications';
+import type { LocalNotification } from '../../services/notifier';
+import type { AppThunk, RootState } from '../../store/types';
 import { createDateFormatter, type DateFormatter } from '../../utils/dateFormat';
 import { selectPreferences } from '../preferences/preferencesSlice';
-import { selectShipment } from '../shipments/shipmentSelectors';
 import { selectWatch } from '../shipments/shipmentsSlice';
-import { formatContainerNumber, getShipmentPath, joinDetails } from '../shipments/shipmentText';
+import { getShipmentPath, joinDetails } from '../shipments/shipmentText';
+import { selectAreShipmentAlertsEnabled } from './notificationsSlice';
 
-/** iOS keeps this many scheduled notifications and discards the rest. */
-const MAX_REMINDERS = 64;
-const REMINDER_HOUR = 9;
-/** A reminder is scheduled for the first of these that is still ahead. */
-const REMINDER_DAYS = [
-  { daysBefore: 1, dayName: 'tomorrow' },
-  { daysBefore: 0, dayName: 'today' },
-];
-
-interface ContainerGroup extends LastFreeDay {
-  containerCount: number;
+interface ShipmentAlert {
+  shipment: Shipment;
+  title: string;
+  detail: string;
 }
 
 export function selectDateFormatter(state: RootState): DateFormatter {
@@ -29,8 +21,7 @@ export function selectDateFormatter(state: RootState): DateFormatter {
 /** The id derives from the text, so that every tab gives the same change the same id. */
 export function createShipmentNotification(
   state: RootState,
-  shipment: Shipment,
-  { title, detail }: { title: string; detail: string },
+  { shipment, title, detail }: ShipmentAlert,
 ): LocalNotification {
   const name = joinDetails(shipment.reference, selectWatch(state, shipment.id)?.label);
   return {
@@ -42,53 +33,19 @@ export function createShipmentNotification(
   };
 }
 
-/** The containers of a shipment that share a last free day share a reminder. */
-function groupContainers(lastFreeDays: LastFreeDay[]): ContainerGroup[] {
-  const groups = new Map<string, ContainerGroup>();
-  for (const item of lastFreeDays) {
-    const key = [item.shipmentId, item.terminalName, item.kind, item.lastFreeDay].join('/');
-    groups.set(key, { ...item, containerCount: (groups.get(key)?.containerCount ?? 0) + 1 });
-  }
-  return [...groups.values()];
-}
-
-function describeDeadline(group: ContainerGroup, { formatShortDate }: DateFormatter): string {
-  const { kind, containerCount, containerNumber, terminalName, lastFreeDay } = group;
-  const containers =
-    containerCount > 1 ? `${containerCount} containers` : formatContainerNumber(containerNumber);
-  const action =
-    kind === 'DEMURRAGE'
-      ? `Pick up ${containers} at ${terminalName}`
-      : `Return ${containers} empty`;
-  return `${action} by ${formatShortDate(lastFreeDay)}.`;
-}
-
-function createReminder(
-  state: RootState,
-  group: ContainerGroup,
-  now: Date,
-): ScheduledNotification | undefined {
-  const shipment = selectShipment(state, group.shipmentId);
-  const nextReminder = REMINDER_DAYS.map(({ daysBefore, dayName }) => ({
-    dayName,
-    date: moment(group.lastFreeDay).subtract(daysBefore, 'days').hour(REMINDER_HOUR).toDate(),
-  })).find(({ date }) => date > now);
-  if (!shipment || !nextReminder) return undefined;
-
-  const { dayName, date } = nextReminder;
-  const title = `Last free day ${group.isForecast ? 'expected' : 'is'} ${dayName}`;
-  const detail = describeDeadline(group, selectDateFormatter(state));
-  return { ...createShipmentNotification(state, shipment, { title, detail }), date };
-}
-
-/** Soonest first, at `REMINDER_HOUR` in the phone's time zone. */
-export function createReminders(
-  state: RootState,
-  lastFreeDays: LastFreeDay[],
-  now: Date,
-): ScheduledNotification[] {
-  return groupContainers(lastFreeDays)
-    .flatMap((group) => createReminder(state, group, now) ?? [])
-    .sort((a, b) => a.date.getTime() - b.date.getTime())
-    .slice(0, MAX_REMINDERS);
+export function showShipmentAlerts(alerts: ShipmentAlert[]): AppThunk<Promise<void>> {
+  return async (_dispatch, getState, { notifier }) => {
+    const state = getState();
+    if (!selectAreShipmentAlertsEnabled(state)) return;
+    const notifications = collapseNotifications(
+      alerts.map((alert) => createShipmentNotification(state, alert)),
+      {
+        channel: 'shipments',
+        title: `${alerts.length} changes to your shipments`,
+        body: 'Open the Dashboard to see what is new.',
+        linkPath: '/dashboard',
+      },
+    );
+    await Promise.all(notifications.map((notification) => notifier.show(notification)));
+  };
 }

@@ -7,7 +7,7 @@ import type { ApiResult } from '../../services/apiClient';
 import { runQuery } from '../../store/queries';
 import type { AppThunk } from '../../store/types';
 import { getShipmentQueryKey } from './shipmentSelectors';
-import { selectRetainedShipmentIds, SHIPMENT_FORMAT } from './storedShipments';
+import { loadStoredShipment, selectRetainedShipmentIds, SHIPMENT_FORMAT } from './storedShipments';
 
 function runShipmentQuery(
   shipmentId: string,
@@ -52,6 +52,8 @@ function refreshBatch(shipmentIds: string[]): AppThunk<Promise<void>> {
 /** Sends one request per `MAX_WATCHED_SHIPMENTS` ids. A failure leaves stored copies unchanged. */
 export function refreshShipments(shipmentIds: string[]): AppThunk<Promise<void>> {
   return async (dispatch) => {
+    // Pending file reads would stagger the answers of one batch, and with them its notifications.
+    await Promise.all(shipmentIds.map((shipmentId) => dispatch(loadStoredShipment(shipmentId))));
     for (let start = 0; start < shipmentIds.length; start += MAX_WATCHED_SHIPMENTS) {
       await dispatch(refreshBatch(shipmentIds.slice(start, start + MAX_WATCHED_SHIPMENTS)));
     }

@@ -97,6 +97,19 @@ test('a reminder moves with the contract free days', async () => {
   expect(getReminders()).toMatchObject([{ date: expectedDate }]);
 });
 
+test('a reminder is scheduled when the tariff arrives after a failed request', async () => {
+  const containers = [createImportContainer({ availableAt: createEventTime(-1) })];
+  const { services } = await createStoreWithWatches([createShipment({ containers })]);
+  const { user } = await renderApp('/settings', services);
+  const { replaceScheduled } = services.notifier;
+  await waitFor(() => expect(replaceScheduled).toHaveBeenCalledWith([]));
+  services.api.handlers['/tariffs/free-time'] = () => createTerms();
+
+  await user.press(screen.getByRole('tab', { name: 'Dashboard' }));
+
+  await waitFor(() => expect(replaceScheduled.mock.lastCall[0]).toHaveLength(1));
+});
+
 test('unwatching cancels the reminder', async () => {
   const { store, shipmentId, getReminders } = await renderWithReminder();
 

@@ -1,5 +1,6 @@
 import { useLinkTo } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { useShipmentClocks } from '../../features/freeTime/useShipmentClocks';
 import { usePushConnection } from '../../features/news/usePushConnection';
 import {
   selectAreShipmentAlertsEnabled,
@@ -7,7 +8,6 @@ import {
 } from '../../features/notifications/notificationsSlice';
 import { usePermissionEffects } from '../../features/notifications/usePermissionEffects';
 import { usePreferences } from '../../features/preferences/usePreferences';
-import { refreshShipments } from '../../features/shipments/shipmentsApi';
 import {
   selectWatchedShipmentIds,
   selectWatchedShipments,
@@ -16,15 +16,14 @@ import {
   selectAreStoredCopiesLoaded,
   selectWatches,
 } from '../../features/shipments/shipmentsSlice';
+import { useLiveShipments } from '../../features/shipments/useLiveShipments';
 import { useAppDispatch, useAppSelector, useServices } from '../../store/hooks';
-import { useLiveShipments } from '../../store/useLiveShipments';
 import { reportShipmentChanges, rescheduleReminders } from './shipmentAlerts';
 
 function useShipmentChanges(): void {
   const dispatch = useAppDispatch();
-  const shipmentIds = useAppSelector(selectWatchedShipmentIds);
   const shipments = useAppSelector(selectWatchedShipments);
-  useLiveShipments(shipmentIds, (changedIds) => dispatch(refreshShipments(changedIds)));
+  useLiveShipments(useAppSelector(selectWatchedShipmentIds));
   useEffect(() => void dispatch(reportShipmentChanges()), [dispatch, shipments]);
 }
 
@@ -34,13 +33,13 @@ function useReminders(): void {
   const isLoaded = useAppSelector(selectAreStoredCopiesLoaded);
   const shipments = useAppSelector(selectWatchedShipments);
   const watches = useAppSelector(selectWatches);
-  const contracts = useAppSelector((state) => state.freeTime.contractFreeDays);
+  const clocks = useShipmentClocks(shipments);
   const isEnabled = useAppSelector(selectAreShipmentAlertsEnabled);
   const permission = useAppSelector(selectPermission);
   const { dateFormat } = usePreferences();
   useEffect(() => {
     if (isLoaded) void dispatch(rescheduleReminders());
-  }, [dispatch, isLoaded, shipments, watches, contracts, isEnabled, permission, dateFormat]);
+  }, [dispatch, isLoaded, shipments, watches, clocks, isEnabled, permission, dateFormat]);
 }
 
 function useNotificationTaps(): void {

@@ -1,25 +1,13 @@
-import type { PushMessage } from '@fairlead/domain/push/pushMessage';
-import { handlePushMessage } from '../../features/news/handlePushMessage';
+import { pollNews } from '../../features/news/pollNews';
 import { refreshWatchedShipments } from '../../features/shipments/watchThunks';
 import type { AppStore } from '../../store/createStore';
 import type { AppThunk } from '../../store/types';
 import { reportShipmentChanges, rescheduleReminders } from './shipmentAlerts';
 
-function checkNews(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { pushChannel, eventStream }) => {
-    if (eventStream.isConnected()) return;
-    const messages: PushMessage[] = [];
-    const unsubscribe = pushChannel.onMessage((message) => messages.push(message));
-    await eventStream.pollNews();
-    unsubscribe();
-    for (const message of messages) await dispatch(handlePushMessage(message));
-  };
-}
-
-function checkShipments(): AppThunk<Promise<void>> {
+function pollUpdates(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { eventStream }) => {
     if (eventStream.isConnected()) return;
-    await dispatch(refreshWatchedShipments());
+    await Promise.all([dispatch(pollNews()), dispatch(refreshWatchedShipments())]);
     await dispatch(reportShipmentChanges());
     await dispatch(rescheduleReminders());
   };
@@ -28,7 +16,7 @@ function checkShipments(): AppThunk<Promise<void>> {
 /** Does the stream's work while that is not connected. It needs no mounted component. */
 export async function runBackgroundCheck(store: AppStore): Promise<void> {
   await store.loadChanges();
-  await Promise.all([store.dispatch(checkNews()), store.dispatch(checkShipments())]);
+  await store.dispatch(pollUpdates());
   // The system may suspend the app as soon as this promise resolves.
   await store.saveChanges();
 }
