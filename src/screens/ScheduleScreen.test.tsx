@@ -5,6 +5,14 @@ import { CHICAGO, createRouting, NINGBO } from '../../test/support/routingFixtur
 import { addHistoryEntry } from '../features/schedule/scheduleSlice';
 
 const RESULTS_PATH = '/schedule/results?from=CNNGB&to=USCHI';
+const HISTORY_ENTRY = {
+  origin: NINGBO,
+  destination: CHICAGO,
+  dateMode: 'ARRIVE',
+  startDate: '2027-02-01',
+  weeks: 2,
+  searchedAt: '2026-12-20T09:00:00Z',
+};
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 5, 12), advanceTimers: true }));
 afterEach(() => jest.useRealTimers());
@@ -32,8 +40,7 @@ test.each([
   ['2027-02-01', '2027-02-01'],
 ])('a history row that starts on %s runs from %s', async (startDate, expectedStart) => {
   const { user, store, handleSearch } = await renderSchedule('/schedule');
-  const entry = { origin: NINGBO, destination: CHICAGO, dateMode: 'ARRIVE', startDate, weeks: 2 };
-  act(() => void store.dispatch(addHistoryEntry({ ...entry, searchedAt: '2026-12-20T09:00:00Z' })));
+  act(() => void store.dispatch(addHistoryEntry({ ...HISTORY_ENTRY, startDate })));
 
   await user.press(screen.getByText('Ningbo to Chicago'));
   await screen.findByText('23 days');
@@ -45,6 +52,16 @@ test.each([
     start: expectedStart,
     weeks: 2,
   });
+});
+
+test('a search from the history can be changed in the form', async () => {
+  const { user, store } = await renderSchedule('/schedule', () => []);
+  act(() => void store.dispatch(addHistoryEntry(HISTORY_ENTRY)));
+  await user.press(screen.getByText('Ningbo to Chicago'));
+
+  await user.press(await screen.findByRole('button', { name: 'Change search' }));
+
+  expect(await screen.findByRole('button', { name: /^Origin: Ningbo/ })).toBeOnTheScreen();
 });
 
 test('the best routing opens with its service, wait and cut-offs', async () => {

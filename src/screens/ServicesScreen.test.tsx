@@ -66,6 +66,16 @@ test('the list stores the images of the current colour scheme', async () => {
   await waitFor(() => expect(services.imageCache.loadUri).toHaveBeenCalledWith('/light.png'));
 });
 
+test('the list downloads no images on a cellular connection', async () => {
+  const services = createRouteServices();
+  services.network.isCellular.mockResolvedValue(true);
+
+  await renderApp('/services', services);
+
+  await waitFor(() => expect(services.network.isCellular).toHaveBeenCalled());
+  expect(services.imageCache.loadUri).not.toHaveBeenCalled();
+});
+
 test('a stored image of the other colour scheme substitutes for a missing one', async () => {
   const services = createRouteServices();
   services.imageCache.loadUri.mockResolvedValue(undefined);

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { PickerField } from '../../components/PickerField';
 import { Text } from '../../components/Text';
 import { useAppDispatch } from '../../store/hooks';
+import { useIsLargeText } from '../../theme/useFontScale';
 import { PLACE_ICONS } from './placeIcons';
 import { PlaceSheet } from './PlaceSheet';
 import { addRecentPick } from './placesSlice';
@@ -29,6 +30,7 @@ export function PlaceField({
   portsOnly,
 }: PlaceFieldProps): ReactElement {
   const dispatch = useAppDispatch();
+  const isLargeText = useIsLargeText();
   const [isOpen, setIsOpen] = useState(false);
 
   function selectPlace(place: Location): void {
@@ -48,11 +50,11 @@ export function PlaceField({
         valueText={value && formatPlaceName(value)}
         placeholder={portsOnly ? 'Choose a port' : 'Port or inland place'}
         trailing={
-          value && (
+          value && !isLargeText ? (
             <Text variant="detail" color="muted">
               {value.code}
             </Text>
-          )
+          ) : undefined
         }
         onPress={() => setIsOpen(true)}
       />

@@ -4,6 +4,7 @@ import { Column } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
+import { useIsLargeText } from '../../theme/useFontScale';
 import { PLACE_ICONS } from './placeIcons';
 
 const KIND_LABELS: Record<LocationKind, string> = { PORT: 'Port', INLAND: 'Inland' };
@@ -24,24 +25,33 @@ function formatTitle({ name, country, subdivision }: ListedPlace): string {
   return hasStateCode ? `${name}, ${subdivision}` : name;
 }
 
+function PlaceRow({ place, onPress }: { place: ListedPlace; onPress: () => void }): ReactElement {
+  const isLargeText = useIsLargeText();
+  const description = `${place.countryName} · ${KIND_LABELS[place.kind]}`;
+  return (
+    <ListRow
+      icon={PLACE_ICONS[place.kind]}
+      title={formatTitle(place)}
+      subtitle={isLargeText ? `${description} · ${place.code}` : description}
+      trailing={
+        !isLargeText && (
+          <Text variant="detail" color="muted">
+            {place.code}
+          </Text>
+        )
+      }
+      onPress={onPress}
+    />
+  );
+}
+
 export function PlaceSection({ title, places, onSelect }: PlaceSectionProps): ReactElement | null {
   if (places.length === 0) return null;
   return (
     <Column gap="xs">
       <SectionTitle title={title} />
       {places.map((place) => (
-        <ListRow
-          key={place.code}
-          icon={PLACE_ICONS[place.kind]}
-          title={formatTitle(place)}
-          subtitle={`${place.countryName} · ${KIND_LABELS[place.kind]}`}
-          trailing={
-            <Text variant="detail" color="muted">
-              {place.code}
-            </Text>
-          }
-          onPress={() => onSelect(place)}
-        />
+        <PlaceRow key={place.code} place={place} onPress={() => onSelect(place)} />
       ))}
     </Column>
   );

@@ -6,6 +6,7 @@ import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { RADIUS, SPACING } from '../../theme/tokens';
+import { useIsLargeText } from '../../theme/useFontScale';
 import { createStylesHook } from '../../theme/useTheme';
 import { formatCount } from '../../utils/numberFormat';
 
@@ -26,6 +27,7 @@ function includesLeg({ fromIndex, toIndex }: Transit, legIndex: number): boolean
 
 export function RotationCard({ ports, transit }: RotationCardProps): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <Card role="list" aria-label="Port rotation" style={styles.card}>
       {ports.map(({ locode, name, countryName, dayOffset }, index) => {
@@ -58,25 +60,27 @@ export function RotationCard({ ports, transit }: RotationCardProps): ReactElemen
                 ]}
               />
             </View>
-            <Column fill style={styles.port}>
-              <Text weight={isEndpoint ? 'semibold' : 'medium'}>{name}</Text>
-              <Text variant="detail" color="muted">
-                {countryName} · {locode}
-              </Text>
-            </Column>
-            <Column style={styles.days}>
-              <Text
-                weight={isEndpoint ? 'semibold' : 'medium'}
-                color={isEndpoint ? 'accent' : 'text'}
-              >
-                Day {dayOffset}
-              </Text>
-              {legDays > 0 && (
+            <View style={[styles.call, !isLargeText && styles.sideBySide]}>
+              <Column fill={!isLargeText}>
+                <Text weight={isEndpoint ? 'semibold' : 'medium'}>{name}</Text>
                 <Text variant="detail" color="muted">
-                  +{formatCount(legDays, 'day')}
+                  {countryName} · {locode}
                 </Text>
-              )}
-            </Column>
+              </Column>
+              <Column style={!isLargeText && styles.days}>
+                <Text
+                  weight={isEndpoint ? 'semibold' : 'medium'}
+                  color={isEndpoint ? 'accent' : 'text'}
+                >
+                  Day {dayOffset}
+                </Text>
+                {legDays > 0 && (
+                  <Text variant="detail" color="muted">
+                    +{formatCount(legDays, 'day')}
+                  </Text>
+                )}
+              </Column>
+            </View>
           </Row>
         );
       })}
@@ -98,6 +102,7 @@ const useStyles = createStylesHook((theme) => ({
   activeDot: { borderColor: theme.progress },
   activeFill: { backgroundColor: theme.progress },
   hidden: { opacity: 0 },
-  port: { paddingVertical: SPACING.sm },
-  days: { alignSelf: 'flex-start', alignItems: 'flex-end', paddingVertical: SPACING.sm },
+  call: { flex: 1, columnGap: SPACING.md, paddingVertical: SPACING.sm },
+  sideBySide: { flexDirection: 'row' },
+  days: { alignItems: 'flex-end' },
 }));

@@ -35,22 +35,16 @@ export function TransitCard({ ports, portPair, onOpenSchedule }: TransitCardProp
           <SelectField label="To" options={options} value={codes.to} onChange={selectTo} />
         </View>
       </Row>
-      <Row wrap spread>
-        <View role="status" aria-live="polite" style={styles.result}>
-          {transit ? (
-            <Text variant="display">
-              {transit.days === 0 ? 'Same day' : formatCount(transit.days, 'day')}
-            </Text>
-          ) : (
-            <Text color="muted">This service does not sail in that direction.</Text>
-          )}
-        </View>
-        <Button
-          icon="calendar-outline"
-          label="See sailings"
-          onPress={() => onOpenSchedule(codes)}
-        />
-      </Row>
+      <View role="status" aria-live="polite">
+        {transit ? (
+          <Text variant="display">
+            {transit.days === 0 ? 'Same day' : formatCount(transit.days, 'day')}
+          </Text>
+        ) : (
+          <Text color="muted">This service does not sail in that direction.</Text>
+        )}
+      </View>
+      <Button icon="calendar-outline" label="See sailings" onPress={() => onOpenSchedule(codes)} />
     </Card>
   );
 }
@@ -58,5 +52,4 @@ export function TransitCard({ ports, portPair, onOpenSchedule }: TransitCardProp
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
   field: { flexGrow: 1, minWidth: 150, maxWidth: '100%' },
-  result: { maxWidth: '100%' },
 });

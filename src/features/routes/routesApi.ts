@@ -7,16 +7,20 @@ import type { ColorScheme } from '../../theme/colors';
 
 export const routesQuery = createStoredQuery('routes', routesEndpoint, {});
 
-/** Stores the images of `routes`, one download at a time, and removes those no longer in use. */
+/**
+ * Removes the images no longer in use and prefetches those of `routes`, one download at a time.
+ * On a cellular connection, an image is downloaded only when its route is opened.
+ */
 export function syncRouteImages(
   routes: Route[],
   scheme: ColorScheme,
   signal: AbortSignal,
 ): AppThunk<Promise<void>> {
-  return async (_dispatch, getState, { imageCache }) => {
+  return async (_dispatch, getState, { imageCache, network }) => {
     const imageUrls = routes.flatMap((route) => route.imageUrls ?? []);
     const urlsInUse = imageUrls.flatMap(({ light, dark }) => [light, dark]);
     await imageCache.removeAllExcept(urlsInUse).catch(showStorageFailure);
+    if (await network.isCellular()) return;
     for (const urls of imageUrls) {
       const wasDeleted = selectQueryEntry(getState(), routesQuery.key).data === undefined;
       if (signal.aborted || wasDeleted) return;

@@ -5,7 +5,7 @@ import { useQuery, type QueryResult } from '../../store/useQuery';
 import { useTheme } from '../../theme/useTheme';
 import { routesQuery, syncRouteImages } from './routesApi';
 
-/** Also stores every route's image, so that a route first opened offline has its map. */
+/** Also prefetches every route's image, so that a route first opened offline has its map. */
 export function useRoutes(): QueryResult<Route[]> {
   const dispatch = useAppDispatch();
   const { scheme } = useTheme();

@@ -1,18 +1,25 @@
 import type { Leg } from '@fairlead/domain/schedules/routing';
 import { Fragment, type ReactElement } from 'react';
-import { Icon, type IconName } from '../../components/Icon';
+import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { RADIUS, SPACING } from '../../theme/tokens';
+import { useIsLargeText } from '../../theme/useFontScale';
 import { createStylesHook } from '../../theme/useTheme';
 import { useDateFormatter } from '../../utils/dateFormat';
-import { describeConveyance, describeLegPlaces, describeService, getModeDetails } from './legText';
+import {
+  describeConveyance,
+  describeLegPlaces,
+  describeService,
+  getConveyanceName,
+} from './legText';
 import { describeWait } from './routingText';
+import { TransportModeIcon } from './TransportModeIcon';
 
-function IconLine({ icon, text }: { icon: IconName; text: string }): ReactElement {
+function IconLine({ icon, text }: { icon: ReactElement; text: string }): ReactElement {
   return (
     <Row>
-      <Icon name={icon} size={16} color="muted" />
+      {icon}
       <Column fill>
         <Text variant="detail" color="muted">
           {text}
@@ -24,10 +31,11 @@ function IconLine({ icon, text }: { icon: IconName; text: string }): ReactElemen
 
 function LegPanel({ leg }: { leg: Leg }): ReactElement {
   const { formatShortDateTime } = useDateFormatter();
+  const isLargeText = useIsLargeText();
   const service = describeService(leg);
   return (
     <Row gap="md" style={useStyles().panel}>
-      <Icon name={getModeDetails(leg).icon} color="accent" />
+      {!isLargeText && <TransportModeIcon mode={leg.mode} size={20} color="accent" />}
       <Column fill>
         <Text weight="semibold">{describeLegPlaces(leg)}</Text>
         <Text variant="detail">{describeConveyance(leg)}</Text>
@@ -47,11 +55,13 @@ function LegPanel({ leg }: { leg: Leg }): ReactElement {
 export function CompactLegList({ legs }: { legs: Leg[] }): ReactElement {
   return (
     <Column gap="xs">
-      {legs.map((leg) => {
-        const { icon, label } = getModeDetails(leg);
-        const text = `${describeLegPlaces(leg)} · ${leg.vessel ?? label}`;
-        return <IconLine key={leg.depart} icon={icon} text={text} />;
-      })}
+      {legs.map((leg) => (
+        <IconLine
+          key={leg.depart}
+          icon={<TransportModeIcon mode={leg.mode} size={16} color="muted" />}
+          text={`${describeLegPlaces(leg)} · ${getConveyanceName(leg)}`}
+        />
+      ))}
     </Column>
   );
 }
@@ -67,7 +77,10 @@ export function DetailedLegList({ legs }: { legs: Leg[] }): ReactElement {
             <LegPanel leg={leg} />
             {nextLeg && (
               <Column style={styles.wait}>
-                <IconLine icon="time-outline" text={describeWait(leg, nextLeg)} />
+                <IconLine
+                  icon={<Icon name="time-outline" size={16} color="muted" />}
+                  text={describeWait(leg, nextLeg)}
+                />
               </Column>
             )}
           </Fragment>

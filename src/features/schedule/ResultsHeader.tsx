@@ -39,8 +39,8 @@ export function ResultsHeader({
   const period = `${DATE_MODE_VERBS[mode]} ${formatShortDate(start)} to ${formatShortDate(lastDate)}`;
   return (
     <Column>
-      <Row>
-        <Column fill role="status">
+      <Row wrap spread>
+        <Column role="status" style={styles.summary}>
           <Text weight="semibold">{formatCount(routingCount, 'sailing')}</Text>
           <Text variant="detail" color="muted">
             {period}
@@ -70,6 +70,7 @@ export function ResultsHeader({
 }
 
 const styles = StyleSheet.create({
+  summary: { flexGrow: 1, maxWidth: '100%' },
   orderButton: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,5 +1,3 @@
-import type { LocalDate } from '@fairlead/domain/common/primitives';
-import type { Location } from '@fairlead/domain/locations/location';
 import {
   MAX_PERIOD_WEEKS,
   scheduleSearchSchema,
@@ -30,15 +28,19 @@ const PERIOD_OPTIONS = Array.from({ length: MAX_PERIOD_WEEKS }, (_, index) => ({
 export type ScheduleFormValues = Omit<ScheduleQuery, 'id' | 'searchedAt'>;
 
 interface ScheduleFormProps {
+  initialValues: ScheduleFormValues | undefined;
   onSubmit: (values: ScheduleFormValues) => void;
 }
 
-export function ScheduleForm({ onSubmit }: ScheduleFormProps): ReactElement {
+export function ScheduleForm({ initialValues, onSubmit }: ScheduleFormProps): ReactElement {
   const today = toDeviceDate(new Date(useNow()));
-  const [places, setPlaces] = useState<{ origin?: Location; destination?: Location }>({});
-  const [dateMode, setDateMode] = useState<DateMode>('DEPART');
-  const [pickedDate, setPickedDate] = useState<LocalDate>();
-  const [weeks, setWeeks] = useState(DEFAULT_PERIOD_WEEKS);
+  const [places, setPlaces] = useState({
+    origin: initialValues?.origin,
+    destination: initialValues?.destination,
+  });
+  const [dateMode, setDateMode] = useState(initialValues?.dateMode ?? 'DEPART');
+  const [pickedDate, setPickedDate] = useState(initialValues?.startDate);
+  const [weeks, setWeeks] = useState(initialValues?.weeks ?? DEFAULT_PERIOD_WEEKS);
   const [wasSubmitted, setWasSubmitted] = useState(false);
 
   const { origin, destination } = places;

@@ -24,6 +24,8 @@ export function ScheduleSearchPage({ onSearch }: ScheduleSearchPageProps): React
   const dispatch = useAppDispatch();
   const history = useAppSelector(selectScheduleHistory);
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
+  // It fills the form, so that the user can go back and change one value.
+  const [repeatedSearch, setRepeatedSearch] = useState<ScheduleQuery>();
 
   function runSearch(values: ScheduleFormValues): void {
     const { origin, destination, dateMode: mode, startDate: start, weeks } = values;
@@ -33,9 +35,10 @@ export function ScheduleSearchPage({ onSearch }: ScheduleSearchPageProps): React
 
   function repeatSearch(entry: ScheduleQuery): void {
     const today = getDeviceToday();
-    if (entry.startDate >= today) return runSearch(entry);
+    const values = { ...entry, startDate: entry.startDate < today ? today : entry.startDate };
     dispatch(removeHistoryEntries([entry.id]));
-    runSearch({ ...entry, startDate: today });
+    setRepeatedSearch(values);
+    runSearch(values);
   }
 
   return (
@@ -43,7 +46,11 @@ export function ScheduleSearchPage({ onSearch }: ScheduleSearchPageProps): React
       <ListPage
         header={
           <>
-            <ScheduleForm onSubmit={runSearch} />
+            <ScheduleForm
+              key={repeatedSearch?.searchedAt}
+              initialValues={repeatedSearch}
+              onSubmit={runSearch}
+            />
             {history.length > 0 && (
               <SectionTitle
                 title="History"

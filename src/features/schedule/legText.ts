@@ -1,22 +1,16 @@
 import type { TransportMode } from '@fairlead/domain/common/transportMode';
 import type { Leg } from '@fairlead/domain/schedules/routing';
-import type { IconName } from '../../components/Icon';
 
-interface ModeDetails {
-  label: string;
-  icon: IconName;
-}
-
-const MODE_DETAILS: Record<TransportMode, ModeDetails> = {
-  VESSEL: { label: 'Vessel', icon: 'boat-outline' },
-  BARGE: { label: 'Barge', icon: 'water-outline' },
-  RAIL: { label: 'Rail', icon: 'train-outline' },
-  TRUCK: { label: 'Truck', icon: 'bus-outline' },
+const MODE_LABELS: Record<TransportMode, string> = {
+  VESSEL: 'Vessel',
+  BARGE: 'Barge',
+  RAIL: 'Rail',
+  TRUCK: 'Truck',
 };
-const UNKNOWN_MODE_DETAILS: ModeDetails = { label: 'Transport', icon: 'arrow-forward-outline' };
 
-export function getModeDetails({ mode }: Leg): ModeDetails {
-  return mode ? MODE_DETAILS[mode] : UNKNOWN_MODE_DETAILS;
+/** "Pacific Skua", or "Rail". */
+export function getConveyanceName({ vessel, mode }: Leg): string {
+  return vessel ?? (mode ? MODE_LABELS[mode] : 'Transport');
 }
 
 export function describeLegPlaces({ fromName, toName }: Leg): string {
@@ -25,7 +19,7 @@ export function describeLegPlaces({ fromName, toName }: Leg): string {
 
 /** "Pacific Skua 203E", or "Rail". */
 export function describeConveyance(leg: Leg): string {
-  return [leg.vessel ?? getModeDetails(leg).label, leg.voyage].filter(Boolean).join(' ');
+  return [getConveyanceName(leg), leg.voyage].filter(Boolean).join(' ');
 }
 
 export function describeService({ serviceName, serviceCode }: Leg): string | undefined {
