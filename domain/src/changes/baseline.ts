@@ -8,9 +8,10 @@ const MIN_ETA_MOVE_MS = HOUR_MS;
 
 /** What has been reported about a shipment so far. The next answer is compared with it. */
 export const baselineSchema = z.object({
-  eta: z
-    .object({ locationKey: z.string(), time: offsetTimeSchema, firstSeenTime: offsetTimeSchema })
-    .optional(),
+  /** The key in `etas` of the shipment's current ETA. */
+  etaLocationKey: z.string().optional(),
+  /** By location key: after a missed connection, the ETA is that of the hub until it is rebooked. */
+  etas: z.record(z.object({ time: offsetTimeSchema, firstSeenTime: offsetTimeSchema })),
   /** By location key. */
   departureVessels: z.record(z.array(z.string())),
   /** By milestone key: the number of containers that have reached it. */
@@ -57,21 +58,22 @@ function countMilestones(shipment: Shipment): Baseline['milestoneCounts'] {
   return counts;
 }
 
-/** An ETA for another location, as when the leg beyond a hub becomes known, starts afresh. */
-function getBaselineEta(
+function mergeEta(
   { eta, etaLocation }: Shipment,
-  previous: Baseline['eta'],
-): Baseline['eta'] {
-  if (!eta || !etaLocation) return previous;
-  const locationKey = etaLocation.locode ?? etaLocation.name;
-  if (previous?.locationKey !== locationKey) return { locationKey, time: eta, firstSeenTime: eta };
-  const hasMoved = Math.abs(Date.parse(eta) - Date.parse(previous.time)) >= MIN_ETA_MOVE_MS;
-  return hasMoved ? { ...previous, time: eta } : previous;
+  previous?: Baseline,
+): Pick<Baseline, 'etaLocationKey' | 'etas'> {
+  const etas = { ...previous?.etas };
+  if (!eta || !etaLocation) return { etas };
+  const etaLocationKey = etaLocation.locode ?? etaLocation.name;
+  const { time, firstSeenTime } = etas[etaLocationKey] ?? { time: eta, firstSeenTime: eta };
+  const hasMoved = Math.abs(Date.parse(eta) - Date.parse(time)) >= MIN_ETA_MOVE_MS;
+  etas[etaLocationKey] = { time: hasMoved ? eta : time, firstSeenTime };
+  return { etaLocationKey, etas };
 }
 
 export function createBaseline(shipment: Shipment, previous?: Baseline): Baseline {
   return {
-    eta: getBaselineEta(shipment, previous?.eta),
+    ...mergeEta(shipment, previous),
     departureVessels: { ...previous?.departureVessels, ...groupDepartureVessels(shipment) },
     milestoneCounts: countMilestones(shipment),
   };

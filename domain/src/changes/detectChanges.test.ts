@@ -66,6 +66,16 @@ describe('ETA', () => {
     expect(detectSequence(atHub, { eta: '2027-03-25T09:00:00Z' })).toEqual([[]]);
   });
 
+  test('a move is detected across an answer with only the ETA of a hub', () => {
+    const [firstSeenEta, eta] = ['2027-03-25T09:00:00Z', '2027-04-01T09:00:00Z'];
+    const atHub = { eta: '2027-03-01T09:00:00Z', etaLocation: { name: 'Singapore' } };
+
+    expect(detectSequence({ eta: firstSeenEta }, atHub, { eta })).toMatchObject([
+      [],
+      [{ firstSeenEta, eta }],
+    ]);
+  });
+
   test('a move is detected across an answer without an ETA', () => {
     const versions = ['2027-03-10T09:00:00Z', undefined, '2027-03-14T09:00:00Z'].map((eta) => ({
       eta,

@@ -1,4 +1,5 @@
 import { normalizeSearchText } from '../common/searchText';
+import { hasArrived } from '../shipments/arrival';
 import type { Shipment, ShipmentEvent } from '../shipments/shipment';
 import {
   createBaseline,
@@ -12,13 +13,14 @@ import type { ShipmentChange } from './shipmentChange';
 
 type Detector = (shipment: Shipment, before: Baseline, after: Baseline) => ShipmentChange[];
 
-const detectEtaMove: Detector = ({ etaLocation, legsDone, legsTotal }, before, after) => {
+const detectEtaMove: Detector = (shipment, before, after) => {
+  const { etaLocation } = shipment;
   // After the last leg, `eta` holds the actual arrival, which is reported as a milestone.
-  const hasArrived = legsTotal > 0 && legsDone === legsTotal;
-  if (hasArrived || !etaLocation || !before.eta || !after.eta) return [];
-  const { locationKey, time: eta, firstSeenTime: firstSeenEta } = after.eta;
-  const previousEta = before.eta.time;
-  if (before.eta.locationKey !== locationKey || previousEta === eta) return [];
+  if (hasArrived(shipment) || !etaLocation || !after.etaLocationKey) return [];
+  const previousEta = before.etas[after.etaLocationKey]?.time;
+  const current = after.etas[after.etaLocationKey];
+  if (!previousEta || !current || previousEta === current.time) return [];
+  const { time: eta, firstSeenTime: firstSeenEta } = current;
   return [{ kind: 'ETA_MOVED', location: etaLocation.name, eta, previousEta, firstSeenEta }];
 };
 

@@ -75,8 +75,11 @@ const slice = createSlice({
     }),
   selectors: {
     selectChangeLog: ({ logs }, shipmentId: string): ChangeLog | undefined => logs[shipmentId],
-    selectFirstSeenEta: ({ logs }, shipmentId: string): OffsetTime | undefined =>
-      logs[shipmentId]?.baseline.eta?.firstSeenTime,
+    selectFirstSeenEta({ logs }, shipmentId: string): OffsetTime | undefined {
+      const baseline = logs[shipmentId]?.baseline;
+      if (!baseline?.etaLocationKey) return undefined;
+      return baseline.etas[baseline.etaLocationKey]?.firstSeenTime;
+    },
     selectUnseenChangeCount({ logs }, shipmentId: string): number {
       const log = logs[shipmentId];
       return log ? Math.min(getLatestNumber(log) - log.lastSeenNumber, MAX_LOG_ENTRIES) : 0;
