@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { renderApp } from '../../test/support/renderApp';
 import { createContainer, createEvent, createShipment } from '../../test/support/shipmentFixtures';
 import { createStoreWithWatches, listRequestInputs } from '../../test/support/watchedShipments';
@@ -46,6 +46,18 @@ test('Refresh shows the changed shipment', async () => {
   expect(await screen.findByText('Discharged')).toBeOnTheScreen();
 });
 
+test('a live refresh clears the notice of a failed lookup', async () => {
+  const { user, services } = await renderDetail(createShipment());
+  delete services.api.handlers['/trace'];
+  await user.press(getButton('Refresh'));
+  await screen.findByText(/^You are offline/);
+  const [{ shipmentIds, handleChange }] = services.eventStream.subscribeToShipments.mock.lastCall;
+
+  await act(async () => handleChange(shipmentIds));
+
+  expect(screen.queryByText(/^You are offline/)).not.toBeOnTheScreen();
+});
+
 test('the 31st watch is refused with the reason', async () => {
   const watched = Array.from({ length: 30 }, () => createShipment());
   const { user } = await renderDetail(createShipment(), watched);
@@ -86,6 +98,17 @@ test('a partly delivered shipment shows the delivered count', async () => {
   await renderDetail(createShipment({ containers }));
 
   expect(screen.getByText("2 × 40' HC · 1 of 2 delivered")).toBeOnTheScreen();
+});
+
+test('a partly delivered shipment opens on its undelivered container', async () => {
+  const containers = [
+    createContainer({ status: 'DELIVERED' }),
+    createContainer({ number: 'MSCU1000341' }),
+  ];
+
+  await renderDetail(createShipment({ containers }));
+
+  expect(getButton('MSCU 100034 1')).toBeExpanded();
 });
 
 test('a collapsed container shows its timeline when pressed', async () => {

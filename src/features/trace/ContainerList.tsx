@@ -23,6 +23,13 @@ interface ContainerListProps {
   onRefresh: () => Promise<void>;
 }
 
+function sortDeliveredLast(containers: Container[]): Container[] {
+  return [
+    ...containers.filter(({ status }) => status !== 'DELIVERED'),
+    ...containers.filter(({ status }) => status === 'DELIVERED'),
+  ];
+}
+
 function BookingEventsCard({ shipment }: { shipment: Shipment }): ReactElement {
   return (
     <Card>
@@ -42,7 +49,7 @@ export function ContainerList({
   renderContainerDetails,
   ...pageProps
 }: ContainerListProps): ReactElement {
-  const { containers } = shipment;
+  const containers = sortDeliveredLast(shipment.containers);
   const isLongList = containers.length > MAX_SHORT_LIST_LENGTH;
   const [query, setQuery] = useState('');
   const [expandedNumbers, setExpandedNumbers] = useState(

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Column } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { RADIUS, SPACING } from '../../theme/tokens';
+import { useIsLargeText } from '../../theme/useFontScale';
 import { createStylesHook } from '../../theme/useTheme';
 import { useDateFormatter } from '../../utils/dateFormat';
 import { useNow } from '../../utils/useNow';
@@ -25,7 +26,8 @@ interface EventGroupProps {
 
 function EventRow({ event, isOverdue, isLast }: EventRowProps): ReactElement {
   const styles = useStyles();
-  const { formatShortDate, formatTime } = useDateFormatter();
+  const isLargeText = useIsLargeText();
+  const { formatShortDate, formatShortDateTime, formatTime } = useDateFormatter();
   const { description, location, vessel, voyage, time, isActual } = event;
   return (
     <View accessible role="listitem" style={styles.row}>
@@ -35,6 +37,7 @@ function EventRow({ event, isOverdue, isLast }: EventRowProps): ReactElement {
       </View>
       <Column fill style={!isLast && styles.spacedContent}>
         <Text weight="semibold">{description}</Text>
+        {isLargeText && <Text weight="medium">{formatShortDateTime(time)}</Text>}
         <Text variant="detail" color="muted">
           {joinDetails(location, [vessel, voyage].filter(Boolean).join(' '))}
         </Text>
@@ -44,14 +47,16 @@ function EventRow({ event, isOverdue, isLast }: EventRowProps): ReactElement {
           </Text>
         )}
       </Column>
-      <Column style={styles.timeColumn}>
-        <Text weight="medium" style={styles.time}>
-          {formatShortDate(time)}
-        </Text>
-        <Text variant="detail" color="muted" style={styles.time}>
-          {formatTime(time)}
-        </Text>
-      </Column>
+      {!isLargeText && (
+        <Column style={styles.timeColumn}>
+          <Text weight="medium" style={styles.time}>
+            {formatShortDate(time)}
+          </Text>
+          <Text variant="detail" color="muted" style={styles.time}>
+            {formatTime(time)}
+          </Text>
+        </Column>
+      )}
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { TextField } from '../../components/TextField';
 import { SPACING } from '../../theme/tokens';
+import { useIsLargeText } from '../../theme/useFontScale';
 
 const EXPANDED_LINE_COUNT = 3;
 
@@ -22,6 +23,7 @@ export function ReferenceField({
   onChange,
   onSubmit,
 }: ReferenceFieldProps): ReactElement {
+  const referenceLineCount = useIsLargeText() ? 2 : 1;
   return (
     <TextField
       label="Reference"
@@ -31,7 +33,7 @@ export function ReferenceField({
       onChangeText={onChange}
       onSubmitEditing={onSubmit}
       multiline
-      numberOfLines={isExpanded ? EXPANDED_LINE_COUNT : 1}
+      numberOfLines={isExpanded ? EXPANDED_LINE_COUNT : referenceLineCount}
       submitBehavior="blurAndSubmit"
       // React Native Web does not support submitBehavior.
       blurOnSubmit
