@@ -34,6 +34,24 @@ test('a percentage is shown without a currency', async () => {
   expect(await screen.findByText('4.5%')).toBeOnTheScreen();
 });
 
+test('a general price beside one for a container type is labelled "Other types"', async () => {
+  await renderTariffList([createTariff(), createTariff({ containerType: '40RH', amount: 390 })]);
+
+  expect(await screen.findByText('Other types')).toBeOnTheScreen();
+});
+
+test('a trade filter keeps the charges that spell the trade differently', async () => {
+  const { user } = await renderTariffList([
+    createTariff({ name: 'Bunker', trade: 'Asia–North Europe' }),
+    createTariff({ name: 'Peak season', trade: 'Asia-north Europe' }),
+  ]);
+
+  await user.press(await screen.findByLabelText(/^Trade: /));
+  await user.press(screen.getByRole('radio', { name: /Asia/ }));
+
+  expect(screen.getByText('Peak season')).toBeOnTheScreen();
+});
+
 test('shared text lists the free days and each tier', async () => {
   const { user, services } = await renderTariffList([
     createClockTariff({}, { containerType: '40HC' }),

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollPage } from '../components/Page';
 import { TariffEntry } from '../features/tariffs/TariffEntry';
-import { TARIFF_KIND_TITLES } from '../features/tariffs/tariffKinds';
+import { TARIFF_KIND_TITLES } from '../features/tariffs/tariffText';
 import { Screen } from './navigation/Screen';
 import { useOpenScreen } from './navigation/useOpenScreen';
 

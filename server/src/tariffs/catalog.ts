@@ -1,4 +1,3 @@
-import { normalizeSearchText } from '@fairlead/domain/common/searchText';
 import type { WorkingCalendar } from '@fairlead/domain/freeTime/dayCounting';
 import { getValidityStatus, type Tariff, type TariffKind } from '@fairlead/domain/tariffs/tariff';
 import type { Queryable } from '../db/database';
@@ -39,10 +38,6 @@ export function findPublishedTariffs(
   return tariffs.filter(
     (tariff) => (!kind || tariff.kind === kind) && getValidityStatus(tariff, today) !== 'EXPIRED',
   );
-}
-
-export function appliesToTrade(tariff: Tariff, trade: string): boolean {
-  return !tariff.trade || normalizeSearchText(tariff.trade) === normalizeSearchText(trade);
 }
 
 /** Tracking events name no trade, so a tariff limited to one never fits. */

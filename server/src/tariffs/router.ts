@@ -1,12 +1,13 @@
 import { freeTimeTermsEndpoint } from '@fairlead/domain/freeTime/freeTimeEndpoints';
 import { tariffCountriesEndpoint, tariffsEndpoint } from '@fairlead/domain/tariffs/tariffEndpoints';
+import { appliesToTrade } from '@fairlead/domain/tariffs/trades';
 import { Router } from 'express';
 import type { ServerContext } from '../context';
 import { createLiveSnapshot } from '../db/liveSnapshot';
 import { addEndpoint } from '../http/endpoints';
 import { findLocations } from '../locations/queries';
 import { locations } from '../locations/tables';
-import { appliesToImportsAt, appliesToTrade, findPublishedTariffs, loadCatalog } from './catalog';
+import { appliesToImportsAt, findPublishedTariffs, loadCatalog } from './catalog';
 import { holidays, tariffs, tariffTiers, workingCalendars } from './tables';
 import { createOffsetSchedule } from './timeZones';
 

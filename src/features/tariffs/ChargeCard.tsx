@@ -1,10 +1,12 @@
 import type { Charge, PriceList } from '@fairlead/domain/tariffs/chargeGroups';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Card, Divider } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
 import { Pill } from '../../components/Pill';
 import { Text } from '../../components/Text';
 import { ValueRow } from '../../components/ValueRow';
+import { useFontScale } from '../../theme/useFontScale';
 import { useDateFormatter } from '../../utils/dateFormat';
 import {
   formatContainerType,
@@ -15,6 +17,9 @@ import {
 } from './tariffText';
 import { TierTable } from './TierTable';
 
+/** At normal text size. The pill wraps to the next line when less would remain beside it. */
+const MIN_TERMS_WIDTH = 140;
+
 interface PriceSectionProps {
   priceList: PriceList;
   isAnnounced?: boolean;
@@ -24,12 +29,13 @@ function PriceSection({ priceList, isAnnounced }: PriceSectionProps): ReactEleme
   const [firstTariff] = priceList;
   const unit = formatUnit(firstTariff);
   const validity = formatValidity(firstTariff, useDateFormatter());
-  const isUnitInRows = !firstTariff.clock && !firstTariff.containerType;
+  const fontScale = useFontScale();
+  const isUnitInRows = !firstTariff.clock && !formatContainerType(firstTariff, priceList);
   return (
     <>
       <Divider />
-      <Row>
-        <Column fill>
+      <Row wrap>
+        <Column style={[styles.terms, { flexBasis: MIN_TERMS_WIDTH * fontScale }]}>
           {!isUnitInRows && (
             <Text variant="detail" weight="medium">
               {unit}
@@ -48,7 +54,7 @@ function PriceSection({ priceList, isAnnounced }: PriceSectionProps): ReactEleme
           {priceList.map((tariff) => (
             <ValueRow
               key={tariff.id}
-              label={formatContainerType(tariff) ?? unit}
+              label={formatContainerType(tariff, priceList) ?? unit}
               value={formatPrice(tariff)}
             />
           ))}
@@ -81,3 +87,5 @@ export function ChargeCard({ charge }: { charge: Charge }): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ terms: { flexGrow: 1, flexShrink: 1 } });

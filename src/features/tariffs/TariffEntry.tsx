@@ -5,6 +5,7 @@ import { Icon, type IconName } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { RADIUS, SPACING } from '../../theme/tokens';
+import { useIsLargeText } from '../../theme/useFontScale';
 import { createStylesHook } from '../../theme/useTheme';
 
 interface TariffEntryProps {
@@ -15,12 +16,16 @@ interface TariffEntryProps {
 }
 
 export function TariffEntry({ icon, title, description, onPress }: TariffEntryProps): ReactElement {
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <Card onPress={onPress}>
       <Row gap="md">
-        <View style={useStyles().badge}>
-          <Icon name={icon} size={22} color="accent" />
-        </View>
+        {!isLargeText && (
+          <View style={styles.badge}>
+            <Icon name={icon} size={22} color="accent" />
+          </View>
+        )}
         <Column fill>
           <Text variant="heading">{title}</Text>
           <Text variant="detail" color="muted">

@@ -1,9 +1,10 @@
 import type { PriceList } from '@fairlead/domain/tariffs/chargeGroups';
 import { formatDayRange, type ClockRules, type Tariff } from '@fairlead/domain/tariffs/tariff';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View, type ScaledSize } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../../theme/tokens';
+import { useFontScale, useIsLargeText } from '../../theme/useFontScale';
 import { createStylesHook } from '../../theme/useTheme';
 import { formatMoney } from '../../utils/numberFormat';
 import { formatContainerType } from './tariffText';
@@ -21,13 +22,15 @@ interface TierRow {
   formatCell: (tariff: Tariff) => string;
 }
 
-const HEADER_ROW: TierRow = {
-  label: 'Period',
-  isHeader: true,
-  formatCell: (tariff) => formatContainerType(tariff) ?? 'Per container',
-};
+function createHeaderRow(priceList: PriceList): TierRow {
+  return {
+    label: 'Period',
+    isHeader: true,
+    formatCell: (tariff) => formatContainerType(tariff, priceList) ?? 'Per container',
+  };
+}
 
-function createRows({ freeDays, tiers }: ClockRules): TierRow[] {
+function createBodyRows({ freeDays, tiers }: ClockRules): TierRow[] {
   const tierRows = tiers.map((tier, index) => ({
     label: formatDayRange(tier),
     // The caption above the table names the currency.
@@ -42,8 +45,8 @@ function createRows({ freeDays, tiers }: ClockRules): TierRow[] {
 }
 
 /** How many columns fit on the page without breaking an amount across lines. */
-function getColumnCount(cellTexts: string[], { width, fontScale }: ScaledSize): number {
-  const tableWidth = (Math.min(width, MAX_CONTENT_WIDTH) - HORIZONTAL_PADDING) / fontScale;
+function getColumnCount(cellTexts: string[], windowWidth: number, fontScale: number): number {
+  const tableWidth = (Math.min(windowWidth, MAX_CONTENT_WIDTH) - HORIZONTAL_PADDING) / fontScale;
   const columnWidth = Math.max(
     MIN_COLUMN_WIDTH,
     ...cellTexts.map(({ length }) => length * DIGIT_WIDTH),
@@ -53,8 +56,10 @@ function getColumnCount(cellTexts: string[], { width, fontScale }: ScaledSize): 
 
 function TableRow({ row, columns }: { row: TierRow; columns: Tariff[] }): ReactElement {
   const styles = useStyles();
-  const labelWidth = ROW_HEADER_WIDTH * useWindowDimensions().fontScale;
+  const labelWidth = ROW_HEADER_WIDTH * useFontScale();
   const { label, isHeader, isFree, formatCell } = row;
+  // Automatic wrapping would break "Days 8–14" at the dash.
+  const labelText = useIsLargeText() ? label.replace(' ', '\n') : label;
   const variant = isHeader ? 'caption' : 'detail';
   return (
     <View role="row" style={[styles.row, isHeader ? styles.headerRow : styles.bodyRow]}>
@@ -64,7 +69,7 @@ function TableRow({ row, columns }: { row: TierRow; columns: Tariff[] }): ReactE
         color="muted"
         style={[styles.rowHeader, { width: labelWidth }]}
       >
-        {label}
+        {labelText}
       </Text>
       {columns.map((tariff) => (
         <Text
@@ -85,7 +90,7 @@ function TableRow({ row, columns }: { row: TierRow; columns: Tariff[] }): ReactE
 function Table({ rows, columns }: { rows: TierRow[]; columns: Tariff[] }): ReactElement {
   return (
     <View role="table" style={useStyles().table}>
-      {[HEADER_ROW, ...rows].map((row) => (
+      {rows.map((row) => (
         <TableRow key={row.label} row={row} columns={columns} />
       ))}
     </View>
@@ -100,13 +105,15 @@ export function TierTable({
   priceList: PriceList;
   rules: ClockRules;
 }): ReactElement[] {
-  const rows = createRows(rules);
-  const cellTexts = rows.flatMap(({ formatCell }) => priceList.map(formatCell));
-  const columnCount = getColumnCount(cellTexts, useWindowDimensions());
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
+  const bodyRows = createBodyRows(rules);
+  const cellTexts = bodyRows.flatMap(({ formatCell }) => priceList.map(formatCell));
+  const columnCount = getColumnCount(cellTexts, width, fontScale);
   return Array.from({ length: Math.ceil(priceList.length / columnCount) }, (_, index) => (
     <Table
       key={index}
-      rows={rows}
+      rows={[createHeaderRow(priceList), ...bodyRows]}
       columns={priceList.slice(index * columnCount, (index + 1) * columnCount)}
     />
   ));

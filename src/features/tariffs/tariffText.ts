@@ -1,14 +1,22 @@
 import { CONTAINER_TYPE_LABELS, containerTypeSchema } from '@fairlead/domain/common/containerType';
 import type { Charge, PriceList } from '@fairlead/domain/tariffs/chargeGroups';
 import {
+  DAY_UNIT_LABELS,
   DIRECTION_LABELS,
   formatDayRange,
   type ClockKind,
   type Tariff,
+  type TariffKind,
 } from '@fairlead/domain/tariffs/tariff';
 import type { DateFormatter } from '../../utils/dateFormat';
 import { formatCount, formatMoney } from '../../utils/numberFormat';
 import { joinDetails } from '../shipments/shipmentText';
+
+export const TARIFF_KIND_TITLES: Record<TariffKind, string> = {
+  SURCHARGE: 'Trade Surcharges',
+  LOCAL_CHARGE: 'Local Charges & Service Fees',
+  DND: 'Detention & Demurrage',
+};
 
 const UNIT_LABELS: Record<string, string> = {
   CONTAINER: 'Per container',
@@ -28,15 +36,19 @@ export function formatScope({ code, direction, trade, portName }: Charge): strin
   return joinDetails(code, direction && DIRECTION_LABELS[direction], trade, portName);
 }
 
-export function formatContainerType({ containerType }: Tariff): string | undefined {
+/** Undefined when `containerType` is absent and `priceList` has no row for a specific type. */
+export function formatContainerType(
+  { containerType }: Tariff,
+  priceList: PriceList,
+): string | undefined {
+  if (!containerType) return priceList.length > 1 ? 'Other types' : undefined;
   const knownType = containerTypeSchema.safeParse(containerType).data;
   return knownType ? CONTAINER_TYPE_LABELS[knownType] : containerType;
 }
 
 export function formatUnit({ unit, clock, currency }: Tariff): string {
   if (!clock) return UNIT_LABELS[unit] ?? unit;
-  const dayUnit = clock.dayCounting === 'WORKING' ? 'working day' : 'calendar day';
-  return `${currency} per ${dayUnit} ${CLOCK_DESCRIPTIONS[clock.kind]}`;
+  return `${currency} per ${DAY_UNIT_LABELS[clock.dayCounting]} ${CLOCK_DESCRIPTIONS[clock.kind]}`;
 }
 
 export function formatPrice({ amount, currency, unit }: Tariff): string {
@@ -66,7 +78,7 @@ function formatPriceList(priceList: PriceList, dateFormatter: DateFormatter): st
     formatValidity(priceList[0], dateFormatter),
   );
   const lines = priceList.map((tariff) =>
-    [formatContainerType(tariff), formatPriceOrTiers(tariff)].filter(Boolean).join(': '),
+    [formatContainerType(tariff, priceList), formatPriceOrTiers(tariff)].filter(Boolean).join(': '),
   );
   return [heading, ...lines].join('\n- ');
 }

@@ -2,6 +2,7 @@ import { groupCharges, type Charge } from '@fairlead/domain/tariffs/chargeGroups
 import { getLocalToday } from '@fairlead/domain/tariffs/offsetSchedule';
 import type { TariffKind } from '@fairlead/domain/tariffs/tariff';
 import type { TariffCountry } from '@fairlead/domain/tariffs/tariffEndpoints';
+import { appliesToTrade, isSameTrade, listTrades } from '@fairlead/domain/tariffs/trades';
 import { useEffect } from 'react';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { useQuery, type QueryResult } from '../../store/useQuery';
@@ -40,8 +41,8 @@ export function useTariffList(kind: TariffKind, linkedCountry: string | undefine
   const allCharges = country
     ? groupCharges(tariffsQuery.data ?? [], getLocalToday(country.offsetSchedule, nowMs))
     : [];
-  const trades = [...new Set(allCharges.flatMap((charge) => charge.trade ?? []))].sort();
-  const trade = trades.find((name) => name === filters.trade);
+  const trades = listTrades(allCharges);
+  const trade = trades.find((name) => isSameTrade(name, filters.trade ?? ''));
   const { direction } = filters;
 
   return {
@@ -53,7 +54,7 @@ export function useTariffList(kind: TariffKind, linkedCountry: string | undefine
     direction,
     hasDirections: allCharges.some((charge) => charge.direction),
     charges: allCharges
-      .filter((charge) => !trade || !charge.trade || charge.trade === trade)
+      .filter((charge) => !trade || appliesToTrade(charge, trade))
       .filter((charge) => !direction || !charge.direction || charge.direction === direction),
     updateFilters: (changes) => dispatch(updateTariffFilters(changes)),
     refresh: () => Promise.all([countriesQuery.refresh(), tariffsQuery.refresh()]),
