@@ -26,7 +26,7 @@ test('a port without a carrier rate shows the ECB rate as indicative', async ({ 
   await openExchangeRate(page, 'GRPIR');
 
   await expect(
-    getScreen(page).getByText(/^Indicative ECB rate of \d+ \w+ \d{4}, not the invoice rate$/),
+    getScreen(page).getByText(/^Indicative ECB rate of \d+\s\w+\s\d{4}, not the invoice rate$/),
   ).toBeVisible();
 });
 

@@ -26,8 +26,12 @@ test.each([
 test.each([
   ['1,250', 'The comma in 1,250 could mark thousands or decimals. Type 1250 or 1.25.'],
   ['12.345', 'The point in 12.345 could mark thousands or decimals. Type 12345 or 12.3450.'],
-])('names both readings of the ambiguous %j', (text, expected) => {
+])('names both values of the ambiguous %j', (text, expected) => {
   expect(parseAmount(text, 'USD')).toEqual({ error: expected });
+});
+
+test.each(['18,000', '18.000'])('parses %j as thousands in a currency without decimals', (text) => {
+  expect(parseAmount(text, 'JPY')).toEqual({ amount: 18_000 });
 });
 
 test.each(['abc', '.', '-5', '1e3', '1,2,3', '12 50', '1.250.50', 'EUR 100'])(
@@ -60,5 +64,9 @@ test.each([
   [10.5, 151.83, 'JPY', 1594],
   [100, 0.307155, 'KWD', 30.716],
 ])('converts %d at %d to %s %d', (amount, rate, currency, expected) => {
-  expect(convertAmount(amount, rate, currency)).toBe(expected);
+  expect(convertAmount(amount, { from: 'USD', to: currency, rate })).toBe(expected);
+});
+
+test('converts the amount as it is displayed in the source currency', () => {
+  expect(convertAmount(1.2345, { from: 'USD', to: 'KRW', rate: 1400 })).toBe(1722);
 });

@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import type { ExchangeRate } from './rateEndpoints';
 
 /** Keeps a converted amount within the digits that a JavaScript number holds exactly. */
 const MAX_AMOUNT = 100_000_000;
@@ -9,13 +10,23 @@ const DECIMAL_COMMA_PATTERN = /^(\d*|[1-9]\d{0,2}(?:[. '’]\d{2,3})*[. '’]\d{
 
 type ParsedAmount = { amount: number; error?: never } | { amount?: never; error: string };
 
-function listReadings(text: string): number[] {
+function getCurrencyDecimals(currency: string): number | undefined {
+  const formatter = new Intl.NumberFormat('en', { style: 'currency', currency });
+  return formatter.resolvedOptions().maximumFractionDigits;
+}
+
+function roundToMinorUnit(amount: Big, currency: string): Big {
+  return amount.round(getCurrencyDecimals(currency), Big.roundHalfUp);
+}
+
+/** The distinct values of `text` with a decimal point and with a decimal comma. */
+function listCandidateAmounts(text: string): number[] {
   if (!/\d/.test(text)) return [];
-  const readings = [DECIMAL_POINT_PATTERN, DECIMAL_COMMA_PATTERN].flatMap((pattern) => {
+  const candidates = [DECIMAL_POINT_PATTERN, DECIMAL_COMMA_PATTERN].flatMap((pattern) => {
     const [match, integerPart = '', fraction = ''] = pattern.exec(text) ?? [];
     return match ? Number(`${integerPart.replace(/\D/g, '')}.${fraction}`) : [];
   });
-  return [...new Set(readings)];
+  return [...new Set(candidates)];
 }
 
 /** Accepts either decimal separator, digit grouping, a currency symbol and the `currency` code. */
@@ -26,12 +37,12 @@ export function parseAmount(typedText: string, currency: string): ParsedAmount {
     .replace(currency, '')
     .replace(/[$€£¥₹]/, '')
     .trim();
-  const readings = listReadings(text);
-  if (readings.length === 0) return { error: 'Enter an amount such as 1250.50.' };
-  const amount = Math.max(...readings);
-  if (readings.length > 1) {
+  const candidates = listCandidateAmounts(text);
+  if (candidates.length === 0) return { error: 'Enter an amount such as 1250.50.' };
+  const amount = Math.max(...candidates);
+  if (candidates.length > 1 && getCurrencyDecimals(currency) !== 0) {
     const separator = text.includes(',') ? 'comma' : 'point';
-    const decimalText = Math.min(...readings).toFixed(text.endsWith('0') ? 2 : 4);
+    const decimalText = Math.min(...candidates).toFixed(text.endsWith('0') ? 2 : 4);
     return {
       error: `The ${separator} in ${text} could mark thousands or decimals. Type ${amount} or ${decimalText}.`,
     };
@@ -39,11 +50,11 @@ export function parseAmount(typedText: string, currency: string): ParsedAmount {
   return amount > MAX_AMOUNT ? { error: 'Enter an amount up to 100 million.' } : { amount };
 }
 
-/** Rounds half up to the minor unit of `targetCurrency`. */
-export function convertAmount(amount: number, rate: number, targetCurrency: string): number {
-  const { maximumFractionDigits } = new Intl.NumberFormat('en', {
-    style: 'currency',
-    currency: targetCurrency,
-  }).resolvedOptions();
-  return new Big(amount).times(rate).round(maximumFractionDigits, Big.roundHalfUp).toNumber();
+/** Rounds `amount` to its currency first, so that the result matches the amount as displayed. */
+export function convertAmount(
+  amount: number,
+  { from, to, rate }: Pick<ExchangeRate, 'from' | 'to' | 'rate'>,
+): number {
+  const sourceAmount = roundToMinorUnit(new Big(amount), from);
+  return roundToMinorUnit(sourceAmount.times(rate), to).toNumber();
 }

@@ -14,21 +14,22 @@ interface AmountConverterProps {
 }
 
 export function AmountConverter({
-  rate: { from, to, rate },
+  rate,
   amountText,
   onChangeAmountText,
 }: AmountConverterProps): ReactElement {
+  const { from, to } = rate;
   const parsed = amountText.trim() ? parseAmount(amountText, from) : undefined;
   // The result is above the field, where the keyboard cannot cover it.
   return (
     <>
       <Text role="status" aria-live="polite" variant="input" color="muted">
         {parsed?.amount === undefined ? (
-          'Convert an amount'
+          <Text color="muted">Enter an amount to see it in {to}.</Text>
         ) : (
           <>
             {formatMoney(parsed.amount, from)} ={' '}
-            <Text variant="heading">{formatMoney(convertAmount(parsed.amount, rate, to), to)}</Text>
+            <Text variant="heading">{formatMoney(convertAmount(parsed.amount, rate), to)}</Text>
           </>
         )}
       </Text>

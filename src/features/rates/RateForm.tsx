@@ -8,14 +8,17 @@ import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
 import { createOptions } from '../../components/option';
 import { SelectField } from '../../components/SelectField';
+import { useFontScale } from '../../theme/useFontScale';
 import { PlaceField } from '../places/PlaceField';
 import type { RateLookup } from './useExchangeRate';
 
 const DIRECTION_OPTIONS = createOptions(DIRECTION_LABELS);
+const MIN_CURRENCY_FIELD_WIDTH = 96;
 
 export function RateForm({ lookup }: { lookup: RateLookup }): ReactElement {
   const { pair, currencyOptions, updateSelection } = lookup;
   const swappedPair = { from: pair.to, to: pair.from };
+  const currencyStyle = [styles.currency, { flexBasis: MIN_CURRENCY_FIELD_WIDTH * useFontScale() }];
 
   /** Choosing the other side's currency swaps the two, so that they always differ. */
   function updatePair(from: string, to: string): void {
@@ -39,7 +42,7 @@ export function RateForm({ lookup }: { lookup: RateLookup }): ReactElement {
       />
       <DateField label="Vessel date" value={lookup.vesselDate} onChange={lookup.setVesselDate} />
       <Row gap="xs" wrap style={styles.pair}>
-        <Column style={styles.currency}>
+        <Column style={currencyStyle}>
           <SelectField
             label="From"
             options={currencyOptions}
@@ -53,7 +56,7 @@ export function RateForm({ lookup }: { lookup: RateLookup }): ReactElement {
           color="accent"
           onPress={() => updateSelection({ pair: swappedPair })}
         />
-        <Column style={styles.currency}>
+        <Column style={currencyStyle}>
           <SelectField
             label="To"
             options={currencyOptions}
@@ -68,5 +71,5 @@ export function RateForm({ lookup }: { lookup: RateLookup }): ReactElement {
 
 const styles = StyleSheet.create({
   pair: { alignItems: 'flex-end' },
-  currency: { flexGrow: 1, flexBasis: 96 },
+  currency: { flexGrow: 1, flexShrink: 1 },
 });

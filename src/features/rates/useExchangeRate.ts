@@ -1,5 +1,5 @@
 import type { LocalDate } from '@fairlead/domain/common/primitives';
-import { isTooEarlyAtEveryPort } from '@fairlead/domain/rates/publication';
+import { isTooEarlyAtEveryPort, RATE_TOO_EARLY_MESSAGE } from '@fairlead/domain/rates/publication';
 import type { CurrencyPair, ExchangeRate } from '@fairlead/domain/rates/rateEndpoints';
 import { useState } from 'react';
 import type { Option } from '../../components/option';
@@ -27,17 +27,19 @@ export function useExchangeRate(): RateLookup {
   const dispatch = useAppDispatch();
   const { port, direction, pair: chosenPair } = useAppSelector(selectRateSelection);
   const [vesselDate, setVesselDate] = useState(getDeviceToday);
-  const isTooEarly = isTooEarlyAtEveryPort(vesselDate, useNow());
+  const isTooEarlyEverywhere = isTooEarlyAtEveryPort(vesselDate, useNow());
 
   const currenciesQuery = useQuery(createCurrenciesQuery(port?.code));
   const { currencies = [], usualPair = DEFAULT_PAIR } = currenciesQuery.data ?? {};
   const pair = chosenPair ?? usualPair;
   const isPairLoading = !chosenPair && !currenciesQuery.data && !currenciesQuery.error;
   const rateQuery = useQuery(
-    port && !isTooEarly && !isPairLoading
+    port && !isTooEarlyEverywhere && !isPairLoading
       ? createRateQuery({ port: port.code, dir: direction, date: vesselDate, ...pair })
       : undefined,
   );
+  const { error } = rateQuery;
+  const isTooEarlyAtPort = error?.kind === 'rejected' && error.detail === RATE_TOO_EARLY_MESSAGE;
 
   const currencyCodes = new Set([pair.from, pair.to, ...currencies.map(({ code }) => code)]);
   return {
@@ -50,7 +52,7 @@ export function useExchangeRate(): RateLookup {
       label: code,
       description: currencies.find((currency) => currency.code === code)?.name,
     })),
-    isTooEarly,
+    isTooEarly: isTooEarlyEverywhere || isTooEarlyAtPort,
     rateQuery,
     setVesselDate,
     updateSelection: (changes) => dispatch(updateRateSelection(changes)),
