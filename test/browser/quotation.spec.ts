@@ -4,7 +4,7 @@ import { fillQuoteForm, getField, openPortal } from './actions/quotation';
 import { expect } from './fixtures';
 import { test } from './portalFixture';
 
-const HAND_OFF_TIME = /^Opened in portal .+, \d\d:\d\d$/;
+const HAND_OFF_TIME = /^Opened in portal .+,\s\d\d:\d\d$/;
 const NOT_HANDED_OFF = 'Not opened in portal yet';
 
 test('acceptance check 6: a reefer quote needs a temperature, then opens the portal', async ({

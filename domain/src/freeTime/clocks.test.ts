@@ -218,7 +218,7 @@ describe('tariff selection', () => {
 });
 
 describe('findUrgentClock', () => {
-  test('returns the earliest deadline with the amount of all running clocks', () => {
+  test('returns the earliest deadline with the amount of all clocks', () => {
     const clocks = [
       ...computeTestClocks({ today: 13 }),
       ...computeTestClocks({ today: 13, milestones: { availableAt: getTime(3) } }),

@@ -10,15 +10,12 @@ import { formatMoney } from '../../utils/numberFormat';
 
 /** The arithmetic of one clock: its free days, then each run of days at one rate. */
 export function ChargeBreakdown({ title, clock }: { title: string; clock: Clock }): ReactElement {
-  const styles = useStyles();
   const { freeDays, daysUsed, chargeLines, amount, currency } = clock;
   const usedFreeDays = Math.min(freeDays, daysUsed);
   return (
-    <Column gap="xs" style={styles.panel}>
-      <Row style={styles.row}>
-        <Column fill>
-          <Text weight="semibold">{title}</Text>
-        </Column>
+    <Column gap="xs" style={useStyles().panel}>
+      <Row spread wrap>
+        <Text weight="semibold">{title}</Text>
         <Text weight="semibold">{formatMoney(amount, currency)}</Text>
       </Row>
       {usedFreeDays > 0 && (

@@ -53,7 +53,7 @@ export function OfficeList({ onOpenOffice }: OfficeListProps): ReactElement {
           {rankedOffices.length > 0 && (
             <>
               <SortOrderNotice {...devicePosition} />
-              <Text role="status" variant="detail" color="muted">
+              <Text role="status" variant="detail" weight="semibold" color="muted">
                 {formatCount(rankedOffices.length, 'office')} · {describeSortOrder(devicePosition)}
               </Text>
             </>

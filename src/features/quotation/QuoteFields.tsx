@@ -2,12 +2,13 @@ import { CONTAINER_TYPE_LABELS } from '@fairlead/domain/common/containerType';
 import { getLatestReadyDate, isReefer } from '@fairlead/domain/quotations/quoteForm';
 import type { ReactElement, ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ChipGroup } from '../../components/ChipGroup';
 import { DateField } from '../../components/DateField';
 import { createOptions } from '../../components/option';
 import { TextField } from '../../components/TextField';
 import { SPACING } from '../../theme/tokens';
+import { useFontScale } from '../../theme/useFontScale';
 import { getDeviceToday } from '../../utils/dateFormat';
 import { PlacePairFields } from '../places/PlacePairFields';
 import { QuantityField } from './QuantityField';
@@ -25,7 +26,7 @@ interface FieldPairProps {
 }
 
 function FieldPair({ minFieldWidth, children: [first, second] }: FieldPairProps): ReactElement {
-  const fieldStyle = [styles.field, { flexBasis: minFieldWidth * useWindowDimensions().fontScale }];
+  const fieldStyle = [styles.field, { flexBasis: minFieldWidth * useFontScale() }];
   return (
     <View style={styles.pair}>
       <View style={fieldStyle}>{first}</View>
