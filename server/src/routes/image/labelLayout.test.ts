@@ -22,44 +22,47 @@ function areOverlapping(first, second) {
   );
 }
 
-function assertForAllLayouts(checkLayout) {
-  const port = fc.tuple(fc.integer({ min: 280, max: 350 }), fc.integer({ min: 200, max: 260 }));
-  const labels = fc.array(
-    fc.record({ text: fc.constant('Port'), width: fc.integer({ min: 20, max: 90 }), port }),
-  );
-  return fc.assert(
-    fc.asyncProperty(labels, async (input) => checkLayout(await placeLabels(input, []))),
-    { seed: 1 },
-  );
-}
-
 function getDistanceToBox([x, y], { left, right, top, bottom }) {
   return Math.hypot(Math.max(left - x, 0, x - right), Math.max(top - y, 0, y - bottom));
 }
 
-test('labels never overlap', () =>
-  assertForAllLayouts((labels) => {
+let layouts;
+
+beforeAll(async () => {
+  const port = fc.tuple(fc.integer({ min: 280, max: 350 }), fc.integer({ min: 200, max: 260 }));
+  const labels = fc.array(
+    fc.record({ text: fc.constant('Port'), width: fc.integer({ min: 20, max: 90 }), port }),
+  );
+  const inputs = fc.sample(labels, { seed: 1, numRuns: 100 });
+  layouts = await Promise.all(inputs.map((input) => placeLabels(input, [])));
+});
+
+test('labels never overlap', () => {
+  for (const labels of layouts) {
     const boxes = labels.map(getBox);
     for (const box of boxes) {
       expect(boxes.filter((other) => areOverlapping(box, other))).toEqual([box]);
     }
-  }));
+  }
+});
 
-test('labels stay inside the map', () =>
-  assertForAllLayouts((labels) => {
+test('labels stay inside the map', () => {
+  for (const labels of layouts) {
     for (const { right, bottom } of labels.map(getBox)) {
       expect(right).toBeLessThanOrEqual(MAP_WIDTH);
       expect(bottom).toBeLessThanOrEqual(MAP_HEIGHT);
     }
-  }));
+  }
+});
 
-test('a label without a leader line is nearest to its own port', () =>
-  assertForAllLayouts((labels) => {
+test('a label without a leader line is nearest to its own port', () => {
+  for (const labels of layouts) {
     for (const label of labels.filter(({ leader }) => leader.length === 0)) {
       const distances = labels.map(({ port }) => getDistanceToBox(port, getBox(label)));
       expect(getDistanceToBox(label.port, getBox(label))).toBe(Math.min(...distances));
     }
-  }));
+  }
+});
 
 test('six ports a few points apart all get a label', async () => {
   const labels = Array.from({ length: 6 }, (_, index) => ({
