@@ -69,10 +69,11 @@ const useStyles = createStylesHook((theme) => ({
     borderRadius: RADIUS.control,
   },
   // Yoga has no calc(), so the negative margins subtract the row's gap from the two halves.
+  // At exactly 50%, a rounding error could wrap the row.
   halfRow: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: '49.9%',
+    minWidth: '49.99%',
     marginHorizontal: -SPACING.sm / 4,
     paddingHorizontal: SPACING.sm / 4,
   },

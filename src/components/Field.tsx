@@ -15,8 +15,9 @@ interface FieldProps {
 export function Field({ label, error, children }: FieldProps): ReactElement {
   // iOS has no live regions.
   useEffect(() => {
-    if (error !== undefined && Platform.OS === 'ios')
+    if (error !== undefined && Platform.OS === 'ios') {
       AccessibilityInfo.announceForAccessibility(error);
+    }
   }, [error]);
 
   return (
