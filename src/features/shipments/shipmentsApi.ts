@@ -7,7 +7,11 @@ import type { ApiResult } from '../../services/apiClient';
 import { runQuery } from '../../store/queries';
 import type { AppThunk } from '../../store/types';
 import { getShipmentQueryKey } from './shipmentSelectors';
-import { loadStoredShipment, selectRetainedShipmentIds, SHIPMENT_FORMAT } from './storedShipments';
+import {
+  loadStoredShipment,
+  saveStoredShipment,
+  selectRetainedShipmentIds,
+} from './storedShipments';
 
 function runShipmentQuery(
   shipmentId: string,
@@ -15,13 +19,11 @@ function runShipmentQuery(
   requestNumber?: number,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const isRetained = selectRetainedShipmentIds(getState()).has(shipmentId);
-    const query = {
-      key: getShipmentQueryKey(shipmentId),
-      send: () => pendingResult,
-      storedFormat: isRetained ? SHIPMENT_FORMAT : undefined,
-    };
-    await dispatch(runQuery(query, requestNumber));
+    const query = { key: getShipmentQueryKey(shipmentId), send: () => pendingResult };
+    const result = await dispatch(runQuery(query, requestNumber));
+    if (result.ok && selectRetainedShipmentIds(getState()).has(shipmentId)) {
+      await dispatch(saveStoredShipment(shipmentId));
+    }
   };
 }
 
@@ -52,7 +54,7 @@ function refreshBatch(shipmentIds: string[]): AppThunk<Promise<void>> {
 /** Sends one request per `MAX_WATCHED_SHIPMENTS` ids. A failure leaves stored copies unchanged. */
 export function refreshShipments(shipmentIds: string[]): AppThunk<Promise<void>> {
   return async (dispatch) => {
-    // Pending file reads would stagger the answers of one batch, and with them its notifications.
+    // Read up front, so that the answers of a batch are applied, and notified of, together.
     await Promise.all(shipmentIds.map((shipmentId) => dispatch(loadStoredShipment(shipmentId))));
     for (let start = 0; start < shipmentIds.length; start += MAX_WATCHED_SHIPMENTS) {
       await dispatch(refreshBatch(shipmentIds.slice(start, start + MAX_WATCHED_SHIPMENTS)));

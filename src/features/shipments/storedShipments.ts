@@ -6,7 +6,7 @@ import type { AppThunk, RootState, StoredFormat } from '../../store/types';
 import { getShipmentQueryKey, selectShipmentEntry } from './shipmentSelectors';
 import { selectHistory, selectWatches } from './shipmentsSlice';
 
-export const SHIPMENT_FORMAT: StoredFormat<Shipment> = { schema: shipmentSchema };
+const SHIPMENT_FORMAT: StoredFormat<Shipment> = { schema: shipmentSchema };
 
 /** A shipment is stored on the device only while a watch or a history entry refers to it. */
 export function selectRetainedShipmentIds(state: RootState): Set<string> {
@@ -18,11 +18,11 @@ export function loadStoredShipment(shipmentId: string): AppThunk<Promise<void>> 
   return loadStoredCopy(getShipmentQueryKey(shipmentId), SHIPMENT_FORMAT);
 }
 
-function saveStoredShipment(shipmentId: string): AppThunk {
-  return (dispatch, getState) => {
+export function saveStoredShipment(shipmentId: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
     const key = getShipmentQueryKey(shipmentId);
     const { data, fetchedAt } = selectShipmentEntry(getState(), shipmentId);
-    if (fetchedAt) void dispatch(saveStoredCopy(key, SHIPMENT_FORMAT, { data, fetchedAt }));
+    if (fetchedAt) await dispatch(saveStoredCopy(key, SHIPMENT_FORMAT, { data, fetchedAt }));
   };
 }
 
@@ -42,7 +42,7 @@ export function applyRetentionChange(action: UnknownAction): AppThunk {
     const previousIds = selectRetainedShipmentIds(getState());
     dispatch(action);
     const currentIds = selectRetainedShipmentIds(getState());
-    for (const id of currentIds) if (!previousIds.has(id)) dispatch(saveStoredShipment(id));
+    for (const id of currentIds) if (!previousIds.has(id)) void dispatch(saveStoredShipment(id));
     for (const id of previousIds) if (!currentIds.has(id)) dispatch(deleteStoredShipment(id));
   };
 }
