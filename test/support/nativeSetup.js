@@ -1,3 +1,4 @@
+/* global afterEach */
 require('react-native-gesture-handler/jestSetup');
 
 jest.mock('@react-native-async-storage/async-storage', () =>

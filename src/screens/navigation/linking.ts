@@ -15,7 +15,7 @@ export const TABS_ROUTE = 'tabs';
 /** An article is /news/7 in its own area, and /schedule/news/7 on top of the Schedule stack. */
 function createAreaPathConfig(area: Area): PathConfig<ParamListBase> {
   const detailEntries = AREAS.flatMap(({ id, detailPaths = {} }) =>
-    Object.entries(detailPaths).map(([name, path]) => [
+    Object.entries(detailPaths).map(([name, path]): [string, string] => [
       name,
       id === area.id ? path : `${id}/${path}`,
     ]),
