@@ -16,7 +16,9 @@ async function renderOffices(permission, getPosition = async () => ANTWERP) {
 }
 
 function getListedCities() {
-  return screen.getAllByText(/ Office$/).map(({ props }) => props.children.replace(' Office', ''));
+  return screen
+    .getAllByText(/ Office$/)
+    .map(({ props }) => String(props.children).replace(' Office', ''));
 }
 
 test('opening the list does not ask for location permission', async () => {
