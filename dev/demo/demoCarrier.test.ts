@@ -6,8 +6,8 @@ import { createContainerNumber, createEventBuilder } from '../../test/support/dc
 import { createTestDatabase, type TestDatabase } from '../../test/support/testDatabase';
 import { startTestServer, type TestServer } from '../../test/support/testServer';
 import { waitUntil } from '../../test/support/waitUntil';
-import { createDemoClock } from './feeds/clock';
 import { seedDemoCarrier } from './demoCarrier';
+import { createDemoClock } from './feeds/clock';
 import { updateFeeds } from './feeds/feeds';
 import { DEMO_SHIPMENTS } from './shipments';
 

@@ -3,8 +3,8 @@ import { seedFeeds } from './feeds/feeds';
 import { seedNews } from './news';
 import { seedOffices } from './offices';
 import { seedRates } from './prices/rates';
-import { seedNetwork } from './seedNetwork';
 import { seedTariffs } from './prices/tariffs';
+import { seedNetwork } from './seedNetwork';
 
 /** Dates the demo carrier from `now`. It can run again later, and keeps the rows of others. */
 export async function seedDemoCarrier(db: Database, now: Date): Promise<void> {

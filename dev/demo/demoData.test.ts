@@ -2,12 +2,12 @@ import { HOUR_MS } from '@fairlead/domain/common/calendar';
 import { getDistanceKm } from '@fairlead/domain/common/coordinates';
 import fc from 'fast-check';
 import { z } from 'zod';
-import { createDemoClock } from './feeds/clock';
 import { readCsvRows } from './dataFiles';
+import { createDemoClock } from './feeds/clock';
 import { createMovements } from './feeds/movements';
+import { createTimetable, type PortCall } from './feeds/timetable';
 import { DEMO_INLAND_LINKS, DEMO_LOCATIONS, DEMO_SERVICES } from './network';
 import { DEMO_SHIPMENTS } from './shipments';
-import { createTimetable, type PortCall } from './feeds/timetable';
 
 const KM_PER_NAUTICAL_MILE = 1.852;
 

@@ -1,9 +1,9 @@
 import { DAY_MS } from '@fairlead/domain/common/calendar';
 import { formatZonedTime } from '../../../server/src/time/zonedTime';
-import type { DemoClock } from './clock';
-import { createMovements, type Movement } from './movements';
 import { getTimeZone } from '../network';
 import type { DemoShipment } from '../shipments';
+import type { DemoClock } from './clock';
+import { createMovements, type Movement } from './movements';
 import type { PortCall } from './timetable';
 
 /** As in real feeds, only departures and arrivals are announced ahead. */

@@ -5,12 +5,12 @@ import type { Database } from '../../../server/src/db/database';
 import { importSchedules } from '../../../server/src/schedules/importSchedules';
 import { vesselCalls } from '../../../server/src/schedules/tables';
 import { importEvents } from '../../../server/src/tracking/importer';
+import { importStrictly } from '../importStrictly';
+import { DEMO_SHIPMENTS } from '../shipments';
 import { createDemoClock, getTimeLapseStartMs, TIME_LAPSE_STEP_MS, type DemoClock } from './clock';
 import { createEventPayload } from './eventPayload';
-import { importStrictly } from '../importStrictly';
 import { resetShipments } from './resetShipments';
 import { createSchedulePayload } from './schedulePayload';
-import { DEMO_SHIPMENTS } from '../shipments';
 import { CALL_REFERENCE_PREFIX, createTimetable, type PortCall } from './timetable';
 
 /** An update leaves out the calls beyond this, which no demo shipment uses. */

@@ -1,9 +1,9 @@
 import { addDays, HOUR_MS, MINUTE_MS } from '@fairlead/domain/common/calendar';
 import { getStartOfDayMs, getZonedDate } from '../../../server/src/time/zonedTime';
-import { getTimeLapseStartMs, TIME_LAPSE_STEP_MS, type DemoClock } from './clock';
-import { CARGO_HANDLING_MS, findLegs, type Leg, type Transport } from './legs';
 import { getTimeZone } from '../network';
 import type { DemoShipment } from '../shipments';
+import { getTimeLapseStartMs, TIME_LAPSE_STEP_MS, type DemoClock } from './clock';
+import { CARGO_HANDLING_MS, findLegs, type Leg, type Transport } from './legs';
 import type { PortCall } from './timetable';
 
 /** In days from loading. */

@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@fairlead/domain/common/calendar';
-import type { DemoClock } from './clock';
 import { DEMO_SERVICES, type DemoService } from '../network';
+import type { DemoClock } from './clock';
 
 export const CALL_REFERENCE_PREFIX = 'DEMO-';
 

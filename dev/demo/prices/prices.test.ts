@@ -1,7 +1,7 @@
 import { insertRow } from '../../../test/support/insertRow';
 import { createTestDatabase } from '../../../test/support/testDatabase';
-import { seedRates } from './rates';
 import { seedLocations } from '../seedNetwork';
+import { seedRates } from './rates';
 import { seedTariffs } from './tariffs';
 
 let database;
