@@ -24,10 +24,13 @@ function compressText(text: string): Buffer {
   ]);
 }
 
-/** zlib's crc32_combine, which Node does not export. It follows from CRC-32 being affine. */
+/**
+ * zlib's crc32_combine, which Node does not export: `first` is advanced over `secondLength` zero
+ * bytes. The two complements cancel those that crc32 applies to its start value and its result.
+ */
 function combineChecksums(first: number, second: number, secondLength: number): number {
-  const zeros = Buffer.alloc(secondLength);
-  return (crc32(zeros, first) ^ crc32(zeros) ^ second) >>> 0;
+  const zeros = Buffer.allocUnsafe(secondLength).fill(0);
+  return (~crc32(zeros, ~first >>> 0) ^ second) >>> 0;
 }
 
 /** Gives a single gzip member, since browsers and OkHttp do not decode several. */
