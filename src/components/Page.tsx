@@ -62,7 +62,7 @@ export function ScrollPage({ onRefresh, children, ref }: ScrollPageProps): React
   );
 }
 
-export function ItemSeparator(): ReactElement {
+function ItemSeparator(): ReactElement {
   return <View style={styles.separator} />;
 }
 

@@ -3,7 +3,7 @@ import type { Database } from '../db/database';
 
 export const MAX_IMPORT_BYTES = 32 * 1024 * 1024;
 
-export interface ImportOptions {
+interface ImportOptions {
   receivedAt: Date;
   reportProgress?: (doneCount: number, totalCount: number) => void;
 }

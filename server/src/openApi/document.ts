@@ -3,7 +3,6 @@ import {
   streamEventSchema,
   streamInputSchema,
 } from '@fairlead/domain/push/streamProtocol';
-import { z } from 'zod';
 import { version } from '../../package.json';
 import { importReportSchema } from '../imports/importer';
 import { JSON_ENDPOINTS } from './endpoints';

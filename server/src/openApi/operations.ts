@@ -7,7 +7,7 @@ interface JsonSchema {
   required?: string[];
 }
 
-function toJsonSchema(schema: z.ZodTypeAny): JsonSchema {
+function toJsonSchema(schema: z.ZodType<unknown>): JsonSchema {
   const jsonSchema = zodToJsonSchema(schema, {
     $refStrategy: 'none',
     pipeStrategy: 'input',
@@ -21,7 +21,7 @@ function toJsonSchema(schema: z.ZodTypeAny): JsonSchema {
 export function describeContent(
   description: string,
   mediaType: string,
-  schema: z.ZodTypeAny = z.unknown(),
+  schema: z.ZodType<unknown> = z.unknown(),
 ): object {
   return { description, content: { [mediaType]: { schema: toJsonSchema(schema) } } };
 }
@@ -39,7 +39,7 @@ export function describeResponses(responses: Record<number, object>): object {
   };
 }
 
-export function describeQueryParameters(inputSchema: z.ZodTypeAny): object[] {
+export function describeQueryParameters(inputSchema: z.ZodType<unknown>): object[] {
   const { properties = {}, required = [] } = toJsonSchema(inputSchema);
   return Object.entries(properties).map(([name, schema]) => ({
     name,
@@ -49,7 +49,9 @@ export function describeQueryParameters(inputSchema: z.ZodTypeAny): object[] {
   }));
 }
 
-export function describeEndpoint(endpoint: Endpoint): object {
+export function describeEndpoint(
+  endpoint: Endpoint<z.ZodType<unknown>, z.ZodType<unknown>>,
+): object {
   const { summary, input, output } = endpoint;
   const request = hasRequestBody(endpoint)
     ? { requestBody: describeContent('The input', 'application/json', input) }
