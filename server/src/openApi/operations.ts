@@ -7,8 +7,8 @@ interface JsonSchema {
   required?: string[];
 }
 
-function toJsonSchema(schema: z.ZodType<unknown>): JsonSchema {
-  const jsonSchema = zodToJsonSchema(schema, {
+function toJsonSchema(schema: z.ZodTypeAny): JsonSchema {
+  const jsonSchema = zodToJsonSchema(schema as z.ZodType<unknown>, {
     $refStrategy: 'none',
     pipeStrategy: 'input',
     // A later release may add fields to any object.
@@ -21,7 +21,7 @@ function toJsonSchema(schema: z.ZodType<unknown>): JsonSchema {
 export function describeContent(
   description: string,
   mediaType: string,
-  schema: z.ZodType<unknown> = z.unknown(),
+  schema: z.ZodTypeAny = z.unknown(),
 ): object {
   return { description, content: { [mediaType]: { schema: toJsonSchema(schema) } } };
 }
@@ -39,7 +39,7 @@ export function describeResponses(responses: Record<number, object>): object {
   };
 }
 
-export function describeQueryParameters(inputSchema: z.ZodType<unknown>): object[] {
+export function describeQueryParameters(inputSchema: z.ZodTypeAny): object[] {
   const { properties = {}, required = [] } = toJsonSchema(inputSchema);
   return Object.entries(properties).map(([name, schema]) => ({
     name,
@@ -49,9 +49,7 @@ export function describeQueryParameters(inputSchema: z.ZodType<unknown>): object
   }));
 }
 
-export function describeEndpoint(
-  endpoint: Endpoint<z.ZodType<unknown>, z.ZodType<unknown>>,
-): object {
+export function describeEndpoint(endpoint: Endpoint): object {
   const { summary, input, output } = endpoint;
   const request = hasRequestBody(endpoint)
     ? { requestBody: describeContent('The input', 'application/json', input) }
