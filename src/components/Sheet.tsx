@@ -98,7 +98,7 @@ function OpenSheet({
         </Animated.View>
       </KeyboardAvoidingView>
       {/* A modal covers the app's own toast host. */}
-      <ToastHost />
+      <ToastHost position="top" />
     </Modal>
   );
 }

@@ -10,8 +10,8 @@ import { Card } from './Card';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-/** Below the header, so that its buttons stay in reach. */
-const TOP_OFFSET = 60;
+/** Clear of the header and the tab bar, so that their buttons stay in reach. */
+const EDGE_OFFSET = 80;
 
 type ToastMessageProps = ToastConfigParams<{ action?: ToastAction }>;
 
@@ -51,12 +51,17 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 /** Toasts use the opposite theme, so that they stand out from the cards under them. */
-export function ToastHost(): ReactElement {
-  const { top } = useSafeAreaInsets();
+export function ToastHost({ position }: { position: 'top' | 'bottom' }): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
   const inverseTheme = useTheme().scheme === 'dark' ? THEMES.light : THEMES.dark;
   return (
     <ThemeContext value={inverseTheme}>
-      <Toast config={TOAST_CONFIG} topOffset={top + TOP_OFFSET} />
+      <Toast
+        config={TOAST_CONFIG}
+        position={position}
+        topOffset={top + EDGE_OFFSET}
+        bottomOffset={bottom + EDGE_OFFSET}
+      />
     </ThemeContext>
   );
 }

@@ -35,7 +35,7 @@ export function App({ store, services }: AppProps): ReactElement | null {
               <AppEffects />
             </NavigationRoot>
             <PortalCookieCleaner />
-            <ToastHost />
+            <ToastHost position="bottom" />
           </SafeAreaProvider>
         </PreferencesProvider>
       </ServicesContext>

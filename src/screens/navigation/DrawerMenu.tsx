@@ -37,7 +37,7 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps): 
     >
       <ScrollView contentContainerStyle={[styles.menu, { paddingBottom: bottom + SPACING.lg }]}>
         <Row gap="md" style={styles.brand}>
-          <Mark size={36} />
+          <Mark size={32} />
           <Text variant="display" maxFontSizeMultiplier={1.4}>
             Fairlead
           </Text>

@@ -49,7 +49,7 @@ export function Screen({ title, actions, children }: ScreenProps): ReactElement 
                 label="Open menu"
                 onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
               />
-              <Mark size={28} />
+              <Mark size={32} />
             </View>
           ) : (
             <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />
