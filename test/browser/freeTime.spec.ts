@@ -6,7 +6,7 @@ import {
   createContainerNumber,
   createEventBuilder,
 } from '../support/dcsaEvents';
-import { getButton, getScreen, pickDate } from './actions/common';
+import { getButton, getScreen, pickDate, waitForStoredCopy } from './actions/common';
 import { expect, test } from './fixtures';
 
 function getRotterdamDate(dayOffset: number) {
@@ -41,6 +41,7 @@ test('contract free days still apply after a restart without the server', async 
   await page.getByLabel('Demurrage free days').fill('10');
   await expect(getScreen(page).getByText('3 days left')).toBeVisible();
 
+  await waitForStoredCopy(page, 'freeTime/');
   await page.route('**/api/**', (route) => route.abort());
   await page.reload();
 

@@ -1,5 +1,11 @@
 import { insertArticle } from '../support/newsArticles';
-import { deleteAllLocalData, getButton, getScreen, readClipboard } from './actions/common';
+import {
+  deleteAllLocalData,
+  getButton,
+  getScreen,
+  readClipboard,
+  waitForStoredCopy,
+} from './actions/common';
 import {
   clickLastNotification,
   createUniqueTitle,
@@ -108,6 +114,7 @@ test('offline, the feed and its articles show with "Last updated"', async ({
   await openNews(page);
   await getArticleCard(page, title).click();
   await page.getByRole('article').waitFor();
+  await waitForStoredCopy(page, title);
   await page.route('**/api/**', (route) => route.abort());
   await page.reload();
 

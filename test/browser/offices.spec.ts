@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { DEMO_SHIPMENTS } from '../../dev/demo/shipments';
-import { getButton, getScreen, openArea, readClipboard } from './actions/common';
+import { getButton, getScreen, openArea, readClipboard, waitForStoredCopy } from './actions/common';
 import { expect, test } from './fixtures';
 
 function getOfficeCards(page: Page) {
@@ -53,6 +53,7 @@ test('Trace Detail offers the office nearest the destination', async ({ page }) 
 test('offline, the stored offices show with "Last updated"', async ({ page, context }) => {
   await page.goto('/offices');
   await expect(getOfficeCards(page).first()).toContainText('Antwerp Office');
+  await waitForStoredCopy(page, 'Antwerp Office');
   await context.route('**/api/offices*', (route) => route.abort());
   await page.reload();
   await getButton(page, 'Retry').waitFor();

@@ -1,5 +1,11 @@
 import { insertRow } from '../support/insertRow';
-import { getButton, getScreen, readClipboard, selectOption } from './actions/common';
+import {
+  getButton,
+  getScreen,
+  readClipboard,
+  selectOption,
+  waitForStoredCopy,
+} from './actions/common';
 import { openChargeList } from './actions/tariffs';
 import { expect, test } from './fixtures';
 
@@ -23,6 +29,7 @@ test('a list and its pickers work from the stored copy after a restart', async (
   await openChargeList(page, 'Detention & Demurrage', 'Japan');
   await expect(page.getByRole('row', { name: /^Days 7–11 7,100 / }).first()).toBeVisible();
 
+  await waitForStoredCopy(page, 'tariffs/DND/JP');
   await page.route('**/api/**', (route) => route.abort());
   await page.reload();
   await page.getByRole('radio', { name: 'Import' }).click();

@@ -55,3 +55,12 @@ export function readClipboard(page: Page) {
 export function readDeviceId(page: Page) {
   return page.evaluate(() => JSON.parse(localStorage.getItem('preferences/deviceId')).value);
 }
+
+/** An answer shows a few milliseconds before it is stored, and a test can reload within those. */
+export async function waitForStoredCopy(page: Page, keyOrContent: string) {
+  async function readStoredCopies() {
+    const { origins } = await page.context().storageState({ indexedDB: true });
+    return JSON.stringify(origins.map((origin) => origin.indexedDB));
+  }
+  await expect.poll(readStoredCopies).toContain(keyOrContent);
+}

@@ -6,7 +6,7 @@ import {
   getTimeFromToday,
 } from '../../support/dcsaEvents';
 import type { TestServer } from '../../support/testServer';
-import { getButton, getScreen } from './common';
+import { getButton, getScreen, waitForStoredCopy } from './common';
 
 export async function feedEvents(server: TestServer, events: object[]) {
   expect((await server.postFeed('events', events)).status).toBeLessThan(300);
@@ -41,6 +41,7 @@ export async function traceReference(page: Page, reference: string) {
   await page.goto('/trace');
   await searchReference(page, reference);
   await getButton(page, 'Share').waitFor();
+  await waitForStoredCopy(page, reference);
 }
 
 /** Loads the app, and ends on Trace Detail. */
@@ -63,6 +64,7 @@ export async function watchReferences(page: Page, references: string[]) {
   await pasteIntoTrace(page, references.join('\n'));
   await getButton(page, `Watch ${references.length} shipments`).click();
   await getSummaryCount(page, `${references.length} Watched`).waitFor();
+  for (const reference of references) await waitForStoredCopy(page, reference);
 }
 
 export function getSummaryCount(page: Page, name: string) {
