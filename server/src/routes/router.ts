@@ -2,7 +2,7 @@ import { routesEndpoint } from '@fairlead/domain/routes/routeEndpoints';
 import { Router } from 'express';
 import type { RouterFactory } from '../context';
 import { createLiveSnapshot } from '../db/liveSnapshot';
-import { addEndpoint } from '../http/endpoints';
+import { sendCompressedJson } from '../http/gzipJson';
 import { HttpProblem } from '../http/problem';
 import { locations } from '../locations/tables';
 import { createImageCache } from './image/imageCache';
@@ -17,7 +17,9 @@ export const createRoutesRouter: RouterFactory = async (context) => {
   const images = createImageCache();
 
   const router = Router();
-  addEndpoint(router, routesEndpoint, () => catalog.current.routes);
+  router.get(routesEndpoint.path, (request, response) => {
+    sendCompressedJson(request, response, catalog.current.compressedRoutes);
+  });
   router.get('/routes/images/:fileName', async ({ params: { fileName } }, response) => {
     const spec = catalog.current.imageSpecs.get(fileName);
     if (!spec) throw new HttpProblem(404, 'No route has this image. GET /routes lists the URLs.');
