@@ -36,6 +36,8 @@ async function readSignedPayload(
   const signature = parseSignature(request.get(SIGNATURE_HEADER));
   await readRawBody(request, response);
   const body = (request.body as Buffer | undefined) ?? Buffer.alloc(0);
+  // The request would otherwise keep up to 32 MB in memory for the whole import.
+  request.body = undefined;
   if (!timingSafeEqual(signature, createHmac('sha256', secret).update(body).digest())) {
     throw new HttpProblem(401, `${SIGNATURE_HEADER} does not match the request body.`);
   }
