@@ -14,6 +14,8 @@ function exportBundle(outputDirectory: string): void {
     stdio: 'inherit',
     env: {
       ...process.env,
+      EXPO_OFFLINE: '1',
+      // Tree shaking makes the export slow, but the first load needs it to stay under 300 kB.
       EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
       EXPO_UNSTABLE_TREE_SHAKING: '1',
     },
