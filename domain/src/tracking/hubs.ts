@@ -27,7 +27,10 @@ export function isLastLegToHub(
   const localEvents = events.filter((event) => isSameLocation(event, end));
 
   const isDescribedAsHub = localEvents.some(({ isTransshipment }) => isTransshipment);
-  const isSiblingHub = siblingLoadLocodes.some((locode) => locode === end.locode);
+  const wasCollected = localEvents.some(
+    (event) => isGateOut(event) && isActual(event) && !event.isEmpty && event.mode === 'TRUCK',
+  );
+  const isSiblingHub = !wasCollected && siblingLoadLocodes.some((locode) => locode === end.locode);
   const hasMissedConnection = localEvents.some(
     (event) =>
       event.code === 'DEPA' &&

@@ -1,8 +1,10 @@
 import {
   BOOKING_PLAN,
   BY_DOCUMENT,
+  BY_TRUCK,
   createActual,
   createEstimate,
+  deriveContainer,
   deriveShipment,
   FOURTH_VESSEL,
   getDayTime,
@@ -60,4 +62,20 @@ test('a replaced plan does not return while the new vessel has loaded only one c
   ];
 
   expect(listPlans(events)).toEqual([]);
+});
+
+test("a container that leaves its sibling's hub by truck is delivered there", () => {
+  const events = [
+    ...[{}, OF_SIBLING].flatMap((owner) => [
+      createActual('LOAD', 'CNSHA', 1, owner),
+      createActual('DISC', 'SGSIN', 8, owner),
+    ]),
+    createActual('LOAD', 'SGSIN', 11, OF_SIBLING, THIRD_VESSEL),
+    createActual('GTOT', 'SGSIN', 12, BY_TRUCK),
+  ];
+
+  expect(deriveContainer(events)).toMatchObject({
+    status: 'DELIVERED',
+    destination: { locode: 'SGSIN' },
+  });
 });
